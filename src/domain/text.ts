@@ -1,0 +1,19 @@
+/** Length in Unicode code points, so an emoji counts once. */
+export function textLength(text: string): number {
+  return Array.from(text).length;
+}
+
+export function fitsLength(text: string, limit: number): boolean {
+  return text.length <= limit || textLength(text) <= limit;
+}
+
+const wholeNumber = new Intl.NumberFormat("en-US");
+
+export function formatCount(count: number): string {
+  return wholeNumber.format(count);
+}
+
+/** "1 task", "1,200 tasks". */
+export function countOf(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
+}

@@ -1,0 +1,39 @@
+import { createStore } from "zustand/vanilla";
+import type { Board } from "@/domain/board";
+import { createSaveQueue } from "./save-queue";
+
+export interface UndoOffer {
+  /** What was done, as its toast says it. */
+  message: string;
+  /** The task that Undo brings back, so the board can show it. */
+  taskId?: string;
+  revert: () => Board;
+}
+
+export interface BoardState {
+  board: Board;
+  undo: UndoOffer | null;
+  /** Why the latest change was refused or rolled back: a new object each time that happens. */
+  failure: { message: string } | null;
+}
+
+export type BoardStore = ReturnType<typeof createBoardStore>;
+
+export function createBoardStore(saved: Board, save: (board: Board) => Promise<void>) {
+  const state = createStore<BoardState>(() => ({ board: saved, undo: null, failure: null }));
+  const queue = createSaveQueue({
+    saved,
+    save,
+    onFailure: (board) =>
+      state.setState({ board, undo: null, failure: { message: "Couldn't save — try again" } }),
+  });
+
+  /** Shows `next` at once and saves it. Resolves to false if it was refused or rolled back. */
+  async function commit(next: Board, undo: UndoOffer | null = null): Promise<boolean> {
+    if (next === state.getState().board) return true;
+    state.setState({ board: next, undo });
+    return queue.push(next);
+  }
+
+  return { state, commit, settled: queue.settled };
+}

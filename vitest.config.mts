@@ -1,0 +1,9 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export default defineConfig({
+  resolve: { alias: { "@": folder("./src"), "@test": folder("./test") } },
+  test: { include: ["src/**/*.test.ts"], testTimeout: 60_000 },
+});
