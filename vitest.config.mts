@@ -5,5 +5,5 @@ const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export default defineConfig({
   resolve: { alias: { "@": folder("./src"), "@test": folder("./test") } },
-  test: { include: ["src/**/*.test.ts"], testTimeout: 60_000 },
+  test: { include: ["src/**/*.test.ts"], testTimeout: 60_000, env: { LC_ALL: "en_US.UTF-8" } },
 });

@@ -28,3 +28,8 @@ export function readableTextOn(ground: string): string {
   const whiteContrast = 1.05 / (luminance + 0.05);
   return blackContrast > whiteContrast ? "#000000" : "#FFFFFF";
 }
+
+/** A preset's name, or the code of any other color. */
+export function colorName(color: string): string {
+  return Object.entries(SWATCHES).find(([, preset]) => preset === color)?.[0] ?? color;
+}

@@ -14,38 +14,38 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_TYPE_NAME_LENGTH = 30;
 export const MAX_TYPES = 30;
+const MAX_ID_LENGTH = 100;
 
-function textUpTo(limit: number) {
-  return z.string().check(
-    z.trim(),
-    z.refine((text) => fitsLength(text, limit), `Use ${formatCount(limit)} characters or fewer`),
-  );
+export function atMost(limit: number) {
+  const message = `Use ${formatCount(limit)} characters or fewer`;
+  return z.refine<string>((text) => fitsLength(text, limit), message);
 }
 
-const id = z.string().check(z.minLength(1));
-const color = z.string().check(z.regex(/^#[0-9A-F]{6}$/i));
+const id = z.string().check(z.minLength(1), z.maxLength(MAX_ID_LENGTH));
+const color = z.string().check(z.regex(/^#[0-9A-F]{6}$/));
+export const daySchema = z.iso.date();
 /** Always UTC with milliseconds, so instants compare as strings. */
-const instant = z.iso.datetime({ precision: 3 });
+export const instantSchema = z.iso.datetime({ precision: 3 });
 
 export const taskSchema = z.object({
   id,
-  title: textUpTo(MAX_TITLE_LENGTH).check(z.minLength(1, "Enter a title")),
-  description: textUpTo(MAX_DESCRIPTION_LENGTH),
+  title: z.string().check(z.trim(), z.minLength(1, "Enter a title"), atMost(MAX_TITLE_LENGTH)),
+  description: z.string().check(atMost(MAX_DESCRIPTION_LENGTH)),
   status: z.enum(STATUSES),
   priority: z.enum(PRIORITIES),
   complexity: z.literal(COMPLEXITIES),
   typeId: id,
   color: z.nullable(color),
-  dueDate: z.nullable(z.iso.date()),
+  dueDate: z.nullable(daySchema),
   order: z.number(),
-  createdAt: instant,
-  updatedAt: instant,
-  completedAt: z.nullable(instant),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  completedAt: z.nullable(instantSchema),
 });
 
 export const taskTypeSchema = z.object({
   id,
-  name: textUpTo(MAX_TYPE_NAME_LENGTH).check(z.minLength(1, "Enter a name")),
+  name: z.string().check(z.trim(), z.minLength(1, "Enter a name"), atMost(MAX_TYPE_NAME_LENGTH)),
   color,
   isDefault: z.boolean(),
   order: z.int(),
@@ -53,7 +53,7 @@ export const taskTypeSchema = z.object({
 
 export const settingsSchema = z.object({
   theme: z.enum(THEME_CHOICES),
-  lastBackupAt: z.nullable(instant),
+  lastBackupAt: z.nullable(instantSchema),
   boardFilter: z.object({ typeIds: z.array(id), priorities: z.array(z.enum(PRIORITIES)) }),
   boardSort: z.optional(z.enum(SORTS)),
   schemaVersion: z.int(),

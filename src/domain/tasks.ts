@@ -1,26 +1,7 @@
-import * as z from "zod/mini";
 import { findTask, type Board } from "./board";
+import { draftOf, isSameDraft, type TaskDraft } from "./draft";
 import { amendTask, moveTask, nextUpdatedAt, placeTask, withoutTask } from "./move";
-import { taskSchema, type Task } from "./schema";
-
-/** The fields that a user chooses. */
-export const taskDraftSchema = z.omit(taskSchema, {
-  id: true,
-  order: true,
-  createdAt: true,
-  updatedAt: true,
-  completedAt: true,
-});
-export type TaskDraft = z.infer<typeof taskDraftSchema>;
-
-export function draftOf(task: TaskDraft): TaskDraft {
-  const { title, description, status, priority, complexity, typeId, color, dueDate } = task;
-  return { title, description, status, priority, complexity, typeId, color, dueDate };
-}
-
-export function isSameDraft(a: TaskDraft, b: TaskDraft): boolean {
-  return JSON.stringify(draftOf(a)) === JSON.stringify(draftOf(b));
-}
+import type { Task } from "./schema";
 
 function unplacedTask(id: string, draft: TaskDraft, now: number): Task {
   const createdAt = new Date(now).toISOString();

@@ -7,10 +7,8 @@ export function fitsLength(text: string, limit: number): boolean {
   return text.length <= limit || textLength(text) <= limit;
 }
 
-const wholeNumber = new Intl.NumberFormat("en-US");
-
 export function formatCount(count: number): string {
-  return wholeNumber.format(count);
+  return count.toLocaleString("en-US");
 }
 
 /** "1 task", "1,200 tasks". */

@@ -1,19 +1,29 @@
-import { changeSettings, findTask } from "@/domain/board";
+import {
+  changeSettings,
+  findTask,
+  FIRST_LAUNCH_BOARD,
+  resolveType,
+  type Board,
+} from "@/domain/board";
+import type { TaskDraft } from "@/domain/draft";
 import { STATUS_LABELS } from "@/domain/labels";
 import { moveTask, revertMove, type Destination } from "@/domain/move";
 import type { Settings } from "@/domain/schema";
-import { createTask, deleteTask, duplicateTask, editTask, type TaskDraft } from "@/domain/tasks";
+import { createTask, deleteTask, duplicateTask, editTask } from "@/domain/tasks";
+import { addType, deleteType, editType, type TypeDraft } from "@/domain/task-types";
 import type { Services } from "@/platform/services";
 import type { BoardStore } from "./board-store";
 
 export type BoardActions = ReturnType<typeof createBoardActions>;
 
 /** Each action resolves once its change is saved: to true or the new id, else to false or null. */
-export function createBoardActions(
-  { state, commit }: BoardStore,
-  { now, newId }: Pick<Services, "now" | "newId">,
-) {
+export function createBoardActions({ state, commit }: BoardStore, { files, now, newId }: Services) {
   const current = () => state.getState().board;
+
+  function commitUndoable(next: Board, message: string, taskId?: string) {
+    const before = current();
+    return commit(next, { message, taskId, revert: () => before });
+  }
 
   return {
     async createTask(draft: TaskDraft) {
@@ -40,13 +50,22 @@ export function createBoardActions(
       });
     },
 
-    deleteTask(id: string) {
-      const before = current();
-      return commit(deleteTask(before, id), {
-        message: "Task deleted",
-        taskId: id,
-        revert: () => before,
-      });
+    deleteTask: (id: string) => commitUndoable(deleteTask(current(), id), "Task deleted", id),
+
+    addType: (draft: TypeDraft) => commit(addType(current(), newId(), draft)),
+
+    editType: (id: string, draft: TypeDraft) => commit(editType(current(), id, draft)),
+
+    deleteType(id: string, heirId: string) {
+      const { name } = resolveType(current().types, id);
+      return commitUndoable(deleteType(current(), id, heirId), `Deleted “${name}”`);
+    },
+
+    restore: (restored: Board) => commitUndoable(restored, "Backup restored"),
+
+    async deleteAllData() {
+      files.clearCache();
+      return commit(FIRST_LAUNCH_BOARD);
     },
 
     changeSettings: (changes: Partial<Settings>) => commit(changeSettings(current(), changes)),

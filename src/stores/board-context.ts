@@ -2,12 +2,7 @@ import { createContext, use } from "react";
 import { useStore } from "zustand";
 import type { Board } from "@/domain/board";
 import type { BoardActions } from "./board-actions";
-import type { BoardStore } from "./board-store";
-
-export interface OpenBoard {
-  store: BoardStore;
-  actions: BoardActions;
-}
+import type { OpenBoard } from "./launcher";
 
 export const OpenBoardContext = createContext<OpenBoard | null>(null);
 

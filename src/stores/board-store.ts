@@ -1,8 +1,11 @@
 import { createStore } from "zustand/vanilla";
 import type { Board } from "@/domain/board";
+import { brokenLimit } from "@/domain/limits";
 import { createSaveQueue } from "./save-queue";
 
-export interface UndoOffer {
+export const SAVE_FAILED = "Couldn't save — try again";
+
+interface UndoOffer {
   /** What was done, as its toast says it. */
   message: string;
   /** The task that Undo brings back, so the board can show it. */
@@ -10,7 +13,7 @@ export interface UndoOffer {
   revert: () => Board;
 }
 
-export interface BoardState {
+interface BoardState {
   board: Board;
   undo: UndoOffer | null;
   /** Why the latest change was refused or rolled back: a new object each time that happens. */
@@ -24,13 +27,17 @@ export function createBoardStore(saved: Board, save: (board: Board) => Promise<v
   const queue = createSaveQueue({
     saved,
     save,
-    onFailure: (board) =>
-      state.setState({ board, undo: null, failure: { message: "Couldn't save — try again" } }),
+    onFailure: (board) => state.setState({ board, undo: null, failure: { message: SAVE_FAILED } }),
   });
 
   /** Shows `next` at once and saves it. Resolves to false if it was refused or rolled back. */
   async function commit(next: Board, undo: UndoOffer | null = null): Promise<boolean> {
     if (next === state.getState().board) return true;
+    const refusal = brokenLimit(next);
+    if (refusal) {
+      state.setState({ failure: { message: refusal } });
+      return false;
+    }
     state.setState({ board: next, undo });
     return queue.push(next);
   }

@@ -13,42 +13,38 @@ interface SaveQueueOptions {
 export function createSaveQueue({ saved, save, onFailure }: SaveQueueOptions) {
   let lastSaved = saved;
   let newest = saved;
-  let failures = 0;
-  let tail = Promise.resolve(true);
+  let running: Promise<void> | null = null;
+  const waiting: ((wasSaved: boolean) => void)[] = [];
 
-  async function saveNewest(): Promise<boolean> {
-    const board = newest;
-    try {
-      await save(board);
-      lastSaved = board;
-      return true;
-    } catch {
-      failures++;
-      waiting = null;
-      onFailure(lastSaved);
-      return false;
+  async function run(): Promise<void> {
+    while (waiting.length > 0) {
+      const board = newest;
+      const batch = waiting.splice(0);
+      try {
+        await save(board);
+        lastSaved = board;
+        for (const report of batch) report(true);
+      } catch {
+        for (const report of [...batch, ...waiting.splice(0)]) report(false);
+        onFailure(lastSaved);
+      }
     }
+    running = null;
   }
-
-  let waiting: Promise<boolean> | null = null;
 
   return {
     /** Resolves to whether the board reached storage. */
     push(board: Board): Promise<boolean> {
       newest = board;
-      const failuresAtPush = failures;
-      waiting ??= tail.then(() => {
-        if (failures !== failuresAtPush) return false;
-        waiting = null;
-        return saveNewest();
+      return new Promise((report) => {
+        waiting.push(report);
+        running ??= run();
       });
-      tail = waiting;
-      return waiting;
     },
 
     /** Resolves once everything pushed so far is saved or dropped. */
     async settled(): Promise<void> {
-      await tail;
+      await running;
     },
   };
 }

@@ -1,0 +1,47 @@
+import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, MAX_TYPE_NAME_LENGTH } from "@/domain/schema";
+import { formatCount } from "@/domain/text";
+import { isTimeWithoutZone } from "./spellings";
+
+const FIELD_NAMES: Record<string, string> = {
+  typeId: "type",
+  dueDate: "due date",
+  createdAt: "creation time",
+  updatedAt: "update time",
+  completedAt: "completion time",
+  exportedAt: "export time",
+  lastBackupAt: "backup time",
+  boardFilter: "filter",
+  boardSort: "sort",
+  isDefault: "“isDefault” mark",
+};
+
+const TEXT_LIMITS: Record<string, number> = {
+  title: MAX_TITLE_LENGTH,
+  description: MAX_DESCRIPTION_LENGTH,
+  name: MAX_TYPE_NAME_LENGTH,
+};
+
+const EXPECTED_FORMS: Record<string, string> = {
+  complexity: "a whole number from 1 to 5",
+  color: "written as #RRGGBB",
+  dueDate: "a real day written as YYYY-MM-DD",
+};
+
+const LONGEST_QUOTE = 40;
+
+/** Completes a sentence such as "Task 14 has …" for a value that its schema refused. */
+export function describeFault(field: string, value: unknown): string {
+  const name = FIELD_NAMES[field] ?? field;
+  if (value === undefined || value === null) return `no ${name}`;
+  if (typeof value === "object") return `an invalid ${name}`;
+
+  const text = String(value);
+  if (text.trim() === "") return `an empty ${name}`;
+  const limit = TEXT_LIMITS[field];
+  if (limit && typeof value === "string") return `a ${name} over ${formatCount(limit)} characters`;
+
+  const fault = `an invalid ${name}: “${text.slice(0, LONGEST_QUOTE)}”`;
+  if (isTimeWithoutZone(value)) return `${fault} needs a time zone, such as Z or +01:00`;
+  const expected = EXPECTED_FORMS[field];
+  return expected ? `${fault} is not ${expected}` : fault;
+}
