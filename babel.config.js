@@ -1,4 +1,6 @@
 module.exports = {
   presets: ["babel-preset-expo"],
-  plugins: [["react-native-unistyles/plugin", { root: "src" }]],
+  // Beyond its root, the plugin wraps components only in files that import Unistyles. That leaves
+  // the files built on `plain-styles.ts` free of its cost.
+  plugins: [["react-native-unistyles/plugin", { root: "src/app" }]],
 };

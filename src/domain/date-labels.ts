@@ -7,7 +7,11 @@ import { dayAfter } from "./days";
 function dayFormat(options: Intl.DateTimeFormatOptions): (day: string) => string {
   let formatter: Intl.DateTimeFormat | undefined;
   return (day) => {
-    formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
+    formatter ??= new Intl.DateTimeFormat(undefined, {
+      ...options,
+      calendar: "gregory",
+      timeZone: "UTC",
+    });
     return formatter.format(new Date(`${day}T12:00:00Z`));
   };
 }
@@ -19,6 +23,8 @@ const withoutYear = dayFormat(MONTH_AND_DAY);
 const withYear = dayFormat(DATE);
 
 export const fullDayLabel = dayFormat({ ...DATE, weekday: "short" });
+export const monthLabel = dayFormat({ month: "long", year: "numeric" });
+export const weekdayInitial = dayFormat({ weekday: "narrow" });
 
 export function shortDayLabel(day: string, today: string): string {
   if (day === today) return "Today";

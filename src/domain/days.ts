@@ -1,24 +1,15 @@
+import { addDays } from "date-fns/addDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import type { Task } from "./schema";
 
-export function twoDigits(value: number): string {
-  return String(value).padStart(2, "0");
-}
-
 /** The local calendar day of a moment, as `YYYY-MM-DD`. */
-export function dayOf(moment: Date): string {
-  const year = String(moment.getFullYear()).padStart(4, "0");
-  return `${year}-${twoDigits(moment.getMonth() + 1)}-${twoDigits(moment.getDate())}`;
-}
-
-/** Local noon, which exists on every day, whatever daylight saving does to midnight. */
-export function noonOf(day: string): Date {
-  return new Date(`${day}T12:00:00`);
+export function dayOf(moment: Date | number): string {
+  return lightFormat(moment, "yyyy-MM-dd");
 }
 
 export function dayAfter(day: string): string {
-  const noon = noonOf(day);
-  noon.setDate(noon.getDate() + 1);
-  return dayOf(noon);
+  return dayOf(addDays(parseISO(day), 1));
 }
 
 export function msUntilMidnight(now: Date): number {

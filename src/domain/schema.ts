@@ -6,6 +6,7 @@ export const SCHEMA_VERSION = 1;
 export const STATUSES = ["backlog", "todo", "in_progress", "completed"] as const;
 /** Lowest rank first. */
 export const PRIORITIES = ["minimum", "low", "medium", "high", "maximum", "critical"] as const;
+export const PRIORITIES_HIGHEST_FIRST = [...PRIORITIES].reverse();
 export const COMPLEXITIES = [1, 2, 3, 4, 5] as const;
 export const THEME_CHOICES = ["light", "dark", "system"] as const;
 export const SORTS = ["manual", "priority", "dueDate"] as const;

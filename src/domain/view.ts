@@ -1,5 +1,5 @@
 import { byStatus, type Column, type Columns } from "./board";
-import { PRIORITIES, type BoardFilter, type Sort, type Task } from "./schema";
+import { PRIORITIES_HIGHEST_FIRST, type BoardFilter, type Sort, type Task } from "./schema";
 import { searchableText, searchWords } from "./search";
 
 /** What decides whether a card is showing. */
@@ -24,7 +24,7 @@ export function matcherFor({ filter, query }: Criteria): (task: Task) => boolean
 const AFTER_EVERY_DAY = "undated";
 
 const SORT_KEYS: Record<Exclude<Sort, "manual">, (task: Task) => string> = {
-  priority: (task) => String(PRIORITIES.length - PRIORITIES.indexOf(task.priority)),
+  priority: (task) => String(PRIORITIES_HIGHEST_FIRST.indexOf(task.priority)),
   dueDate: (task) => task.dueDate ?? AFTER_EVERY_DAY,
 };
 

@@ -1,5 +1,5 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { allTasks, type Board } from "@/domain/board";
-import { dayOf, twoDigits } from "@/domain/days";
 import { SCHEMA_VERSION } from "@/domain/schema";
 
 export const BACKUP_FORMAT = "kanban-backup";
@@ -23,7 +23,5 @@ export function writeBackup(board: Board, now: number): string {
 
 /** For example `fourlane-backup-2027-01-07-1432.json`, in local time. */
 export function fileName(content: string, extension: "json" | "csv", now: number): string {
-  const moment = new Date(now);
-  const time = twoDigits(moment.getHours()) + twoDigits(moment.getMinutes());
-  return `fourlane-${content}-${dayOf(moment)}-${time}.${extension}`;
+  return `fourlane-${content}-${lightFormat(now, "yyyy-MM-dd-HHmm")}.${extension}`;
 }

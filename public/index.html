@@ -1,0 +1,88 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#1E7050" />
+    <title>Fourlane</title>
+    <script>
+      document.documentElement.dataset.theme = localStorage.getItem("fourlane-theme") ?? "system";
+    </script>
+    <style>
+      html {
+        color-scheme: light dark;
+        background: light-dark(#ffffff, #141716);
+        overscroll-behavior: none;
+      }
+      html[data-theme="light"] {
+        color-scheme: light;
+      }
+      html[data-theme="dark"] {
+        color-scheme: dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      svg {
+        flex-shrink: 0;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+
+      :focus-visible {
+        outline: 2px solid var(--colors-brand);
+        outline-offset: -2px;
+      }
+      .tappable:focus-visible {
+        box-shadow: inset 0 0 0 4px var(--colors-card);
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+      .tappable:active,
+      .tappable-around:active {
+        opacity: 0.6;
+      }
+      /* A finger would leave the hover behind on whatever it touched last. */
+      @media (hover: hover) {
+        .tappable:hover,
+        .tappable-around:hover > * {
+          background-image: linear-gradient(var(--colors-hover), var(--colors-hover));
+        }
+      }
+
+      /* The list clips each row to its own box, and cards must slide out of theirs during a drag. */
+      .legend-list-content-container > div > div {
+        contain: layout style !important;
+      }
+
+      #announcements {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Fourlane needs JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="announcements" role="status" aria-live="polite"></div>
+  </body>
+</html>

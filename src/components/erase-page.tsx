@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { useJob } from "@/hooks/use-job";
+import { ConfirmPage } from "./ui/sheet/page";
+import { TextField } from "./ui/text-field";
+
+const WORD_TO_TYPE = "DELETE";
+
+interface Props {
+  title: string;
+  message: string;
+  onErase: () => Promise<unknown>;
+  onCancel: () => void;
+}
+
+/** The typed confirmation before everything is deleted. */
+export function ErasePage({ onErase, ...page }: Props) {
+  const [isTyped, setIsTyped] = useState(false);
+  const { running, run } = useJob<"erase">();
+  const erase = () => isTyped && void run("erase", onErase);
+  return (
+    <ConfirmPage
+      {...page}
+      confirm={{
+        label: "Delete all data",
+        disabled: !isTyped,
+        isBusy: running !== null,
+        onPress: erase,
+      }}
+    >
+      <TextField
+        label={`Type ${WORD_TO_TYPE} to confirm`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        onChangeText={(text) => setIsTyped(text.trim().toUpperCase() === WORD_TO_TYPE)}
+        onSubmitEditing={erase}
+      />
+    </ConfirmPage>
+  );
+}

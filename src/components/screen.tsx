@@ -1,0 +1,124 @@
+import { router, useIsFocused } from "expo-router";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ReactNode, Ref } from "react";
+import { View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { plainStyles } from "@/styles/plain-styles";
+import { READING_WIDTH, SPACE } from "@/styles/tokens";
+import { IconButton } from "./ui/icon-button";
+import { Text } from "./ui/text";
+import { ScreenToasts } from "./ui/toasts";
+
+interface ScreenProps {
+  /** A tab's screen ends at the tab bar, which keeps it clear of the home bar. */
+  isTab?: boolean;
+  /** The width that toasts leave free for a floating button. */
+  toastClearance?: number;
+  children: ReactNode;
+}
+
+export function Screen({ isTab = false, toastClearance = 0, children }: ScreenProps) {
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <View
+      role="main"
+      inert={!isFocused}
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={styles.fill}>
+        {children}
+        {isFocused && <ScreenToasts bottom={isTab ? 0 : bottom} right={toastClearance} />}
+      </View>
+    </View>
+  );
+}
+
+/** A screen that was opened by its address has nothing behind it but the board. */
+export function leaveScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+export function BackButton() {
+  return <IconButton label="Back" glyph={ArrowLeft} onPress={leaveScreen} />;
+}
+
+interface TitleBarProps {
+  title: string;
+  isCentered?: boolean;
+  leading?: ReactNode;
+  action?: ReactNode;
+}
+
+export function TitleBar({ title, isCentered = false, leading, action }: TitleBarProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.titleBar}>
+      {leading !== undefined && <View style={styles.leading}>{leading}</View>}
+      <Text
+        role="heading"
+        size="title"
+        weight="semibold"
+        align={isCentered ? "center" : "left"}
+        grow
+      >
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+interface BodyProps {
+  ground?: "lane" | "canvas";
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}
+
+/** A screen's scrolling content, centred at reading width and kept clear of the keyboard. */
+export function ScreenBody({ ground = "lane", ref, children }: BodyProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      ref={ref}
+      tabIndex={0}
+      bottomOffset={2 * SPACE.xl}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.fill, styles[ground]]}
+    >
+      <View style={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = plainStyles((colors) => ({
+  fill: { flex: 1 },
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  titleBar: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.xxs,
+    paddingHorizontal: SPACE.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  leading: { marginLeft: -SPACE.md },
+  lane: { backgroundColor: colors.lane },
+  canvas: { backgroundColor: colors.canvas },
+  content: {
+    width: "100%",
+    maxWidth: READING_WIDTH,
+    alignSelf: "center",
+    gap: SPACE.lg,
+    padding: SPACE.lg,
+  },
+}));

@@ -1,0 +1,76 @@
+import Check from "lucide-react-native/icons/check";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { SPACE } from "@/styles/tokens";
+import { Icon } from "./icon";
+import { Spinner } from "./spinner";
+import { Tappable } from "./tappable";
+import { Text } from "./text";
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  leading: ReactNode;
+  role?: "button" | "radio" | "checkbox";
+  hint?: string;
+  value?: string;
+  isChosen?: boolean;
+  isBusy?: boolean;
+  /** Shows a chevron: the row opens something. */
+  opens?: boolean;
+}
+
+export function Row(props: Props) {
+  const { label, onPress, leading, role = "button", hint, value, isChosen, isBusy, opens } = props;
+  return (
+    <Tappable
+      role={role}
+      {...(role === "button"
+        ? { "aria-current": isChosen, accessibilityState: { selected: isChosen } }
+        : { "aria-checked": isChosen })}
+      aria-busy={isBusy}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.leading}>{leading}</View>
+      <View style={styles.words}>
+        <Text size="lead">{label}</Text>
+        {hint !== undefined && (
+          <Text size="caption" tone="soft">
+            {hint}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && <Text tone="soft">{value}</Text>}
+      {isChosen && <Icon glyph={Check} tone="brand" size={18} />}
+      {isBusy ? <Spinner /> : opens && <Icon glyph={ChevronRight} size={16} />}
+    </Tappable>
+  );
+}
+
+/** A label and its value, to read only. */
+export function FactRow({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View accessible style={[styles.row, styles.fact]}>
+      <Text tone="soft">{label}</Text>
+      <View style={styles.factValue}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    columnGap: SPACE.md,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+  },
+  leading: { width: 20, alignItems: "center" },
+  words: { flex: 1 },
+  fact: { minHeight: 44, flexWrap: "wrap", justifyContent: "space-between" },
+  factValue: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useViewport } from "@/hooks/use-viewport";
+import { RADIUS, READING_WIDTH, SPACE, TOUCH_TARGET } from "@/styles/tokens";
+import { choiceStyles } from "./choice-styles";
+import { Section } from "./section";
+import { Tappable } from "./tappable";
+import { Text } from "./text";
+
+const DIRECTIONS = { before: "row", above: "column", below: "column-reverse" } as const;
+
+interface Props<Value> {
+  label: string;
+  options: readonly Value[];
+  value: Value;
+  onChange: (value: Value) => void;
+  labelOf: (option: Value) => string;
+  renderMark: (option: Value) => ReactNode;
+  markPlace: keyof typeof DIRECTIONS;
+  /** What the longest label needs at the normal text size. */
+  minTileWidth: number;
+}
+
+/** The most tiles that fit a row and leave no row short. */
+function tilesPerRow(count: number, fitting: number): number {
+  let perRow = Math.max(1, Math.min(count, fitting));
+  while (count % perRow !== 0) perRow--;
+  return perRow;
+}
+
+/** One choice among a few, as an even grid of tiles. */
+export function TilePicker<Value>(props: Props<Value>) {
+  const { label, options, value, onChange, labelOf, renderMark, markPlace, minTileWidth } = props;
+  const { width, textScale } = useViewport();
+  const room = Math.min(width, READING_WIDTH) - 2 * SPACE.lg + SPACE.xs;
+  const perRow = tilesPerRow(
+    options.length,
+    Math.floor(room / (minTileWidth * textScale + SPACE.xs)),
+  );
+
+  return (
+    <Section label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {options.map((option) => (
+          <Tappable
+            key={labelOf(option)}
+            role="radio"
+            aria-label={labelOf(option)}
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[
+              styles.tile(perRow, markPlace),
+              option === value ? choiceStyles.chosen : choiceStyles.idle,
+            ]}
+          >
+            {renderMark(option)}
+            <Text
+              size={markPlace === "before" ? "body" : "caption"}
+              weight={option === value ? "medium" : "regular"}
+            >
+              {labelOf(option)}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
+  tile: (perRow: number, markPlace: keyof typeof DIRECTIONS) => ({
+    // Too wide for one more to fit, then grown to fill the row.
+    flexBasis: `${100 / (perRow + 1)}%`,
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: DIRECTIONS[markPlace],
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: SPACE.xs,
+    rowGap: SPACE.xxs,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+  }),
+});

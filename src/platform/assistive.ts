@@ -1,0 +1,19 @@
+import { AccessibilityInfo, type View, type ViewProps } from "react-native";
+
+export function announce(message: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
+/** A phone's screen reader does not read an alert merely because it appeared. */
+export const announceAlert = announce;
+
+export function isScreenReaderOn(): Promise<boolean> {
+  return AccessibilityInfo.isScreenReaderEnabled();
+}
+
+export function moveFocusTo(view: View): void {
+  AccessibilityInfo.sendAccessibilityEvent(view, "focus");
+}
+
+/** Takes a control out of the Tab order where arrow keys reach it instead. */
+export const SKIPPED_BY_TAB: Pick<ViewProps, "tabIndex"> = {};

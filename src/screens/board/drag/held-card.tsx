@@ -1,0 +1,70 @@
+import { memo } from "react";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
+import { useShallow } from "zustand/react/shallow";
+import { CardFace, useCardStyles } from "@/screens/board/card-face";
+import { useControls, useDragState } from "@/screens/board/controls";
+import { plainStyles } from "@/styles/plain-styles";
+import { LIFTED_SHADOW } from "@/styles/themes";
+import { RADIUS } from "@/styles/tokens";
+import type { Drag } from "./state";
+
+const LIFT_GROWTH = 0.03;
+const TILT_DEGREES = -1;
+const SHRUNK_SCALE = 0.5;
+/** A shrunk card hangs this far under the finger, clear of the tab that it is over. */
+const SHRUNK_DROP = 40;
+
+type Props = Pick<Drag, "task" | "origin" | "grip"> & { width: number };
+
+function FloatingCard({ task, origin, grip, width }: Props) {
+  const styles = useStyles();
+  const { x, y, raised, shrunk, opacity } = useControls().machine.motion.values;
+  const tilt = useReducedMotion() ? 0 : TILT_DEGREES;
+
+  const pose = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [
+      { translateX: x.get() },
+      { translateY: y.get() + shrunk.get() * (SHRUNK_DROP + grip.y * SHRUNK_SCALE) },
+      { scale: 1 + raised.get() * LIFT_GROWTH - shrunk.get() * (1 - SHRUNK_SCALE) },
+      { rotate: `${raised.get() * tilt}deg` },
+    ],
+  }));
+  const shadow = useAnimatedStyle(() => ({ opacity: raised.get() }));
+
+  const place = { left: origin.x, top: origin.y, width, transformOrigin: [grip.x, grip.y, 0] };
+  return (
+    <Animated.View
+      id="held-card"
+      testID="held-card"
+      aria-hidden
+      style={[styles.floating, place, pose]}
+    >
+      <View style={useCardStyles().card}>
+        <CardFace task={task} />
+      </View>
+      <Animated.View style={[styles.shadow, shadow]} />
+    </Animated.View>
+  );
+}
+
+export const HeldCard = memo(function HeldCard({ width }: { width: number }) {
+  const held = useDragState(
+    useShallow(({ drag }) => drag && { task: drag.task, origin: drag.origin, grip: drag.grip }),
+  );
+  return held && <FloatingCard {...held} width={width} />;
+});
+
+const useStyles = plainStyles((colors) => ({
+  floating: { position: "absolute", pointerEvents: "none" },
+  shadow: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.liftedRim,
+    backgroundColor: colors.liftedWash,
+    boxShadow: LIFTED_SHADOW,
+  },
+}));

@@ -1,0 +1,81 @@
+import { useMemo } from "react";
+import { Gesture, PointerType } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import type { Point } from "./geometry";
+import type { PointerSteering } from "./pointer-steering";
+import type { CardMotion } from "./use-card-motion";
+
+const HOLD_MS = 300;
+const MOUSE_SLOP = 6;
+const MOUSE = PointerType.MOUSE;
+
+/**
+ * The gesture belongs to the stage, not to a card, so it outlives the card's row. The card follows
+ * the pointer on the UI thread, and only the question of where it would land goes to JavaScript.
+ */
+export function useDragGesture({ press, move, release }: PointerSteering, { values }: CardMotion) {
+  const start = useSharedValue<Point>({ x: 0, y: 0 });
+  const isMouse = useSharedValue(false);
+  const firstFinger = useSharedValue<number | undefined>(undefined);
+
+  return useMemo(() => {
+    const follow = ({ x, y }: Point) => {
+      "worklet";
+      if (values.isFollowing.get()) {
+        values.x.set(x - start.get().x);
+        values.y.set(y - start.get().y);
+      }
+      scheduleOnRN(move, { x, y });
+    };
+
+    const finger = Gesture.Pan()
+      .withTestId("hold")
+      .activateAfterLongPress(HOLD_MS)
+      .onStart(({ x, y }) => {
+        if (isMouse.get()) return;
+        start.set({ x, y });
+        scheduleOnRN(press, { x, y }, false);
+      })
+      .onUpdate((event) => {
+        if (!isMouse.get() && event.numberOfPointers === 1) follow(event);
+      })
+      .onEnd((_, wasReleased) => {
+        if (!isMouse.get()) scheduleOnRN(release, !wasReleased);
+      })
+      // A pan reports the middle of all fingers, so with two down, follow the first by its id.
+      .onTouchesDown(({ changedTouches, numberOfTouches }) => {
+        if (numberOfTouches === changedTouches.length) firstFinger.set(changedTouches[0]?.id);
+      })
+      .onTouchesMove(({ allTouches }) => {
+        const first = allTouches.find((touch) => touch.id === firstFinger.get());
+        if (first && allTouches.length > 1) follow(first);
+      })
+      .onTouchesUp(({ changedTouches }) => {
+        if (changedTouches.some((touch) => touch.id === firstFinger.get()))
+          scheduleOnRN(release, false);
+      });
+
+    const mouse = Gesture.Pan()
+      .manualActivation(true)
+      .onBegin(({ x, y, pointerType }) => {
+        isMouse.set(pointerType === MOUSE);
+        if (pointerType === MOUSE) start.set({ x, y });
+      })
+      .onTouchesMove(({ allTouches: [touch] }, gesture) => {
+        if (!touch || !isMouse.get()) return;
+        if (Math.hypot(touch.x - start.get().x, touch.y - start.get().y) >= MOUSE_SLOP)
+          gesture.activate();
+      })
+      .onStart(({ x, y }) => {
+        scheduleOnRN(press, start.get(), true);
+        follow({ x, y });
+      })
+      .onUpdate(follow)
+      .onEnd((_, wasReleased) => {
+        scheduleOnRN(release, !wasReleased);
+      });
+
+    return Gesture.Simultaneous(finger, mouse);
+  }, [press, move, release, values, start, isMouse, firstFinger]);
+}

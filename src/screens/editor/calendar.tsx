@@ -1,0 +1,104 @@
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { parseISO } from "date-fns/parseISO";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { getCalendars } from "expo-localization";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useState } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { IconButton } from "@/components/ui/icon-button";
+import { Tappable } from "@/components/ui/tappable";
+import { Text } from "@/components/ui/text";
+import { fullDayLabel, monthLabel, weekdayInitial } from "@/domain/date-labels";
+import { dayOf } from "@/domain/days";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
+
+/** Always six weeks, so the sheet keeps its height from month to month. */
+function weeksAround(month: Date): string[][] {
+  // The device counts Sunday as 1, and Date counts it as 0.
+  const firstWeekday = (getCalendars()[0].firstWeekday ?? 2) - 1;
+  const lead = (month.getDay() - firstWeekday + 7) % 7;
+  return Array.from({ length: 6 }, (_, week) =>
+    Array.from({ length: 7 }, (__, weekday) => dayOf(addDays(month, week * 7 + weekday - lead))),
+  );
+}
+
+interface Props {
+  value: string | null;
+  today: string;
+  onPick: (day: string) => void;
+}
+
+export function Calendar({ value, today, onPick }: Props) {
+  const [month, setMonth] = useState(() => startOfMonth(parseISO(value ?? today)));
+  const weeks = weeksAround(month);
+  const isInMonth = (day: string) => day.startsWith(dayOf(month).slice(0, -2));
+
+  function cellFor(day: string) {
+    if (!isInMonth(day)) return <View key={day} style={styles.cell} />;
+    return (
+      <Tappable
+        key={day}
+        role="button"
+        aria-label={`${fullDayLabel(day)}${day === value ? ", chosen" : ""}`}
+        onPress={() => onPick(day)}
+        style={[styles.cell, day === today && styles.today, day === value && styles.chosen]}
+      >
+        <Text
+          tone={day === value ? "onBrand" : "ink"}
+          weight={day === today ? "semibold" : "regular"}
+        >
+          {Number(day.slice(-2))}
+        </Text>
+      </Tappable>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.week}>
+        <Text aria-live="polite" size="lead" weight="medium" grow>
+          {monthLabel(dayOf(month))}
+        </Text>
+        <IconButton
+          label="Previous month"
+          glyph={ChevronLeft}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <IconButton
+          label="Next month"
+          glyph={ChevronRight}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </View>
+      <View aria-hidden style={[styles.week, styles.initials]}>
+        {weeks[0]?.map((day) => (
+          <Text key={day} size="caption" tone="soft" align="center" grow>
+            {weekdayInitial(day)}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map(cellFor)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  week: { flexDirection: "row", alignItems: "center" },
+  initials: { paddingVertical: SPACE.sm },
+  cell: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.control,
+  },
+  today: { backgroundColor: theme.colors.tint },
+  chosen: { backgroundColor: theme.colors.brand },
+}));

@@ -1,0 +1,30 @@
+import {
+  Easing,
+  useReducedMotion,
+  withTiming,
+  type CSSTransitionProperties,
+  type SharedValue,
+} from "react-native-reanimated";
+
+export const DURATION = { lift: 120, slide: 180, settle: 200, page: 240 } as const;
+
+/** A style that eases changes to these properties of an `Animated.View`, unless motion is reduced. */
+export function useEasing(
+  properties: CSSTransitionProperties["transitionProperty"],
+  duration: number,
+) {
+  const transition = {
+    transitionProperty: properties,
+    transitionDuration: duration,
+    transitionTimingFunction: "ease-out",
+  } as const;
+  return useReducedMotion() ? undefined : transition;
+}
+
+export const EASE_OUT = Easing.out(Easing.cubic);
+
+/** Jumps straight there when the system asks for reduced motion. */
+export function easeTo(value: SharedValue<number>, to: number, duration: number): void {
+  "worklet";
+  value.set(withTiming(to, { duration, easing: EASE_OUT }));
+}

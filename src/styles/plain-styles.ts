@@ -1,0 +1,19 @@
+import { StyleSheet } from "react-native";
+import { usePalette } from "./palette";
+import type { Palette } from "./themes";
+
+/**
+ * Themed styles that bypass Unistyles' tracking, as a hook. Animated views need them, since both
+ * libraries would write to one native node. So do text and cards, which render by the hundred.
+ */
+export function plainStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const sheets = new Map<Palette, Styles>();
+  return function useStyles() {
+    const colors = usePalette();
+    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
+    sheets.set(colors, sheet);
+    return sheet;
+  };
+}
