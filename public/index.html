@@ -7,7 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#1E7050" />
+    <meta name="description" content="A personal Kanban board: offline, no account, no ads." />
     <title>Fourlane</title>
+    <link rel="manifest" href="/app.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/full-bleed-180.png" />
     <script>
       document.documentElement.dataset.theme = localStorage.getItem("fourlane-theme") ?? "system";
     </script>
@@ -68,6 +71,11 @@
       /* The list clips each row to its own box, and cards must slide out of theirs during a drag. */
       .legend-list-content-container > div > div {
         contain: layout style !important;
+      }
+
+      /* Unlike hidden overflow, this cannot be scrolled sideways by a focused card. */
+      #lanes {
+        overflow: clip;
       }
 
       #announcements {

@@ -2,16 +2,11 @@ import { describe, expect, test } from "vitest";
 import { writeBackup } from "@/domain/backup/write";
 import { allTasks, FIRST_LAUNCH_BOARD } from "@/domain/board";
 import { STATUSES } from "@/domain/schema";
-import { boardOf, task } from "@test/builders";
+import { japaneseBoard } from "@test/builders";
 import { createRandom, randomBoard } from "@test/random-board";
 import { launch, launchWith } from "@test/stand-ins/launch";
 import { createMemoryStorage } from "@test/stand-ins/memory-storage";
 
-const japanese = boardOf(
-  Array.from({ length: 1000 }, (_, at) =>
-    task(`j${at}`, { description: "字".repeat(2000), order: at }),
-  ),
-);
 const parsed = ({ data }) =>
   Object.fromEntries([...data].map(([key, value]) => [key, JSON.parse(value)]));
 const plainValues = ({ columns, types, settings }) => ({
@@ -34,7 +29,7 @@ test("a small board rests on exactly three keys of plain JSON", async () => {
 
 describe.each([
   ["10,000 ordinary tasks", randomBoard(10_000, 1)],
-  ["1,000 tasks with full Japanese descriptions", japanese],
+  ["1,000 tasks with full Japanese descriptions", japaneseBoard()],
 ])("%s", (_, board) => {
   test("reopen whole, from values under 1 MB", async () => {
     const app = await launchWith(board);

@@ -47,13 +47,13 @@ const styles = StyleSheet.create({
     _web: { _classNames: "tappable-around" },
   },
   pill: {
-    minHeight: 32,
+    minHeight: 34,
     minWidth: TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.round,
   },
 });

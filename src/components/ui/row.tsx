@@ -71,6 +71,11 @@ const styles = StyleSheet.create({
   },
   leading: { width: 20, alignItems: "center" },
   words: { flex: 1 },
-  fact: { minHeight: 44, flexWrap: "wrap", justifyContent: "space-between" },
+  fact: {
+    minHeight: 44,
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "space-between",
+  },
   factValue: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, flexShrink: 1 },
 });

@@ -74,7 +74,8 @@ export const useCardStyles = plainStyles((colors) => ({
   card: {
     overflow: "hidden",
     gap: SPACE.sm,
-    paddingVertical: 10,
+    paddingTop: 10,
+    paddingBottom: SPACE.md,
     paddingLeft: 15,
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.control,

@@ -9,6 +9,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { deviceServices } from "@/platform/device-services";
 import { teachControlsTheirKeys } from "@/platform/keys";
+import { keepAppOffline } from "@/platform/offline";
 import { createLauncher } from "@/stores/launcher";
 import { ClosedApp } from "./closed-app";
 import { OpenApp } from "./open-app";
@@ -24,6 +25,7 @@ export function Root() {
 
   useEffect(() => void launcher.start(), [launcher]);
   useEffect(() => teachControlsTheirKeys(), []);
+  useEffect(() => keepAppOffline(), []);
   useToastTimers();
 
   if (phase.name === "loading" || !(hasFonts || fontError)) return null;

@@ -13,7 +13,10 @@ export async function createApp(page, input = "finger") {
   await watchWrites(page);
   const pointer = input === "finger" ? await createFinger(page) : createMouse(page);
   const dialog = page.getByRole("dialog");
-  const named = (role) => (name, within = page) => within.getByRole(role, { name, exact: true });
+  const named =
+    (role) =>
+    (name, within = page) =>
+      within.getByRole(role, { name, exact: true });
 
   const app = {
     page,
@@ -28,6 +31,7 @@ export async function createApp(page, input = "finger") {
     radio: named("radio"),
     checkbox: named("checkbox"),
     field: named("textbox"),
+    group: named("group"),
     alert: (text) => page.getByRole("alert").filter({ hasText: text }),
     card: (id) => page.getByTestId(`card-${id}`),
     cardTitled: (title) => page.getByTestId(/^card-/).filter({ hasText: title }),
@@ -60,19 +64,37 @@ export async function createApp(page, input = "finger") {
     storedTask: async (id) => (await app.storedTasks()).find((task) => task.id === id),
 
     writes: () => page.evaluate(() => window.writes),
-    failWrite: (fromNow = 1) => page.evaluate((count) => (window.failingWrite = window.writes + count), fromNow),
+    failWrite: (fromNow = 1) =>
+      page.evaluate((count) => (window.failingWrite = window.writes + count), fromNow),
 
     /** The ids of a column's mounted cards from top to bottom, as in "B C A". */
     sequence: (status) =>
-      app.column(status).getByTestId(/^card-/).evaluateAll((cards) =>
-        cards
-          .map((card) => [card.getBoundingClientRect().top, card.dataset.testid.slice("card-".length)])
-          // The list parks its spare rows far above the screen.
-          .filter(([top]) => top > -100_000)
-          .sort(([a], [b]) => a - b)
-          .map(([, id]) => id)
-          .join(" "),
-      ),
+      app
+        .column(status)
+        .getByTestId(/^card-/)
+        .evaluateAll((cards) =>
+          cards
+            .map((card) => [
+              card.getBoundingClientRect().top,
+              card.dataset.testid.slice("card-".length),
+            ])
+            // The list parks its spare rows far above the screen.
+            .filter(([top]) => top > -100_000)
+            .sort(([a], [b]) => a - b)
+            .map(([, id]) => id)
+            .join(" "),
+        ),
+
+    /** The id of the card in the row at a point, once there is one. */
+    async cardAt(point) {
+      const id = await page.waitForFunction(({ x, y }) => {
+        const cards = [y, y + 10].map((top) =>
+          document.elementFromPoint(x, top).closest("[data-testid^=card-]"),
+        );
+        return cards.find(Boolean)?.dataset.testid.slice("card-".length);
+      }, point);
+      return id.jsonValue();
+    },
 
     async lift(id, across = 0.5) {
       const point = await pointOf(app.card(id), across);
@@ -93,6 +115,17 @@ export async function createApp(page, input = "finger") {
       await app.drop();
     },
 
+    async addTask(title, ...choices) {
+      await app.button("Add task").click();
+      await app.field("Title").fill(title);
+      for (const choice of choices) await app.radio(choice).click();
+      await app.button("Save").click();
+      await app.progress.waitFor();
+    },
+
+    scroller: (status) => app.column(status).locator("> div").first(),
+    scrollOffset: (status) => app.scroller(status).evaluate((list) => list.scrollTop),
+
     openMenu: (id) => app.button("Task actions", app.card(id).locator("..")).click(),
 
     /** Presses the button that closes the open sheet. */
@@ -102,15 +135,26 @@ export async function createApp(page, input = "finger") {
     },
 
     async download(buttonName) {
-      const [download] = await Promise.all([page.waitForEvent("download"), app.button(buttonName).click()]);
-      return { name: download.suggestedFilename(), text: await readFile(await download.path(), "utf8") };
+      const [download] = await Promise.all([
+        page.waitForEvent("download"),
+        app.button(buttonName).click(),
+      ]);
+      return {
+        name: download.suggestedFilename(),
+        text: await readFile(await download.path(), "utf8"),
+      };
     },
 
     /** Answers the file chooser with a path, or with `{ text }`. */
     async pick(file, buttonName = /^Restore (a )?backup/) {
-      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), app.button(buttonName).click()]);
+      const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        app.button(buttonName).click(),
+      ]);
       const isPath = typeof file === "string";
-      await chooser.setFiles(isPath ? file : { name: "picked", mimeType: "text/plain", buffer: Buffer.from(file.text) });
+      await chooser.setFiles(
+        isPath ? file : { name: "picked", mimeType: "text/plain", buffer: Buffer.from(file.text) },
+      );
     },
   };
   return app;

@@ -7,3 +7,7 @@ export function findChromium() {
   const onPath = process.env.PATH.split(delimiter).map((folder) => join(folder, "chromium"));
   return [process.env.CHROMIUM_PATH ?? "", ...onPath, chromium.executablePath()].find(existsSync);
 }
+
+export function launchChromium() {
+  return chromium.launch({ executablePath: findChromium() });
+}

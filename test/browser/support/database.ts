@@ -12,7 +12,9 @@ export function accessDatabase(page, entries = []) {
     const database = await settled(opening);
     const store = database.transaction("entries", "readwrite").objectStore("entries");
     for (const [key, value] of toWrite) store.put(value, key);
-    const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll(), store.transaction].map(settled));
+    const [keys, values] = await Promise.all(
+      [store.getAllKeys(), store.getAll(), store.transaction].map(settled),
+    );
     database.close();
     return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
   }, entries);
@@ -24,7 +26,8 @@ export function watchWrites(page) {
     const { put } = IDBObjectStore.prototype;
     window.writes = 0;
     IDBObjectStore.prototype.put = function (...args) {
-      if (++window.writes === window.failingWrite) throw new DOMException("Full", "QuotaExceededError");
+      if (++window.writes === window.failingWrite)
+        throw new DOMException("Full", "QuotaExceededError");
       return put.apply(this, args);
     };
   });

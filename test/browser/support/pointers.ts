@@ -8,10 +8,16 @@ function pointerOn(device) {
       at = point;
       return device.down(point);
     },
-    async moveTo({ x = at.x, y = at.y }, steps = Math.ceil(Math.hypot(x - at.x, y - at.y) / STEP_LENGTH)) {
+    async moveTo(
+      { x = at.x, y = at.y },
+      steps = Math.ceil(Math.hypot(x - at.x, y - at.y) / STEP_LENGTH),
+    ) {
       const from = at;
       for (let step = 1; step <= steps; step++) {
-        at = { x: from.x + ((x - from.x) * step) / steps, y: from.y + ((y - from.y) * step) / steps };
+        at = {
+          x: from.x + ((x - from.x) * step) / steps,
+          y: from.y + ((y - from.y) * step) / steps,
+        };
         await device.move(at);
       }
     },
@@ -21,7 +27,8 @@ function pointerOn(device) {
 /** Real touch input: the browser decides about scrolling, cancelling and clicking. */
 export async function createFinger(page) {
   const session = await page.context().newCDPSession(page);
-  const send = (type, ...touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const send = (type, ...touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
   return pointerOn({
     needsHold: true,
     send,
@@ -34,7 +41,11 @@ export async function createFinger(page) {
 
 export function createMouse({ mouse }) {
   const move = ({ x, y }) => mouse.move(x, y);
-  return pointerOn({ down: (point) => move(point).then(() => mouse.down()), move, up: () => mouse.up() });
+  return pointerOn({
+    down: (point) => move(point).then(() => mouse.down()),
+    move,
+    up: () => mouse.up(),
+  });
 }
 
 /** A point of an element that has stopped moving, by default its middle. */
