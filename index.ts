@@ -1,3 +1,4 @@
-// Themes must be registered before any route creates a style sheet.
+// The router goes last: its routes need the themes, and the exit guard must listen before it does.
 import "./src/styles/register-themes";
+import "./src/platform/page-exit";
 import "expo-router/entry";

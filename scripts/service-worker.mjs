@@ -5,7 +5,7 @@ export function writeServiceWorker(folder) {
   return generateSW({
     swDest: `${folder}/service-worker.js`,
     globDirectory: folder,
-    globPatterns: ["**/*.{html,js,ttf,png,svg,webmanifest}"],
+    globPatterns: ["**/*.{html,js,ttf,png,ico,webmanifest}"],
     // The fonts are exported under assets/node_modules, which is ignored by default.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,

@@ -1,12 +1,13 @@
 import { router, useIsFocused } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ReactNode, Ref } from "react";
+import { useLayoutEffect, useRef, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { rememberFocus } from "@/platform/assistive";
 import { plainStyles } from "@/styles/plain-styles";
 import { READING_WIDTH, SPACE } from "@/styles/tokens";
 import { IconButton } from "./ui/icon-button";
@@ -21,10 +22,20 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** When a pushed screen closes, focus goes back to the control that opened it. */
+function useFocusReturn(isFocused: boolean): void {
+  const restore = useRef<(() => void) | null>(null);
+  useLayoutEffect(() => {
+    if (isFocused) restore.current?.();
+    else restore.current = rememberFocus();
+  }, [isFocused]);
+}
+
 export function Screen({ isTab = false, toastClearance = 0, children }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  useFocusReturn(isFocused);
   return (
     <View
       role="main"
@@ -63,6 +74,7 @@ export function TitleBar({ title, isCentered = false, leading, action }: TitleBa
       {leading !== undefined && <View style={styles.leading}>{leading}</View>}
       <Text
         role="heading"
+        aria-level={1}
         size="title"
         weight="semibold"
         align={isCentered ? "center" : "left"}

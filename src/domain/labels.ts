@@ -30,16 +30,24 @@ export function positionLabel(status: Status, index: number, count: number): str
   return `${STATUS_LABELS[status]}, ${index + 1} of ${count}`;
 }
 
-/** A whole card as one sentence, for screen readers. */
-export function taskSentence(task: Task, types: Board["types"], today: string): string {
+/**
+ * A whole card as one sentence. What the card does not show in words stands in brackets or comes
+ * last, so that voice control can still match the words that it does show.
+ */
+export function taskSentence(
+  task: Task,
+  context: { types: Board["types"]; today: string; isNarrow: boolean },
+): string {
+  const { types, today, isNarrow } = context;
+  const priority = PRIORITY_LABELS[task.priority];
   const facts = [
     task.title,
-    STATUS_LABELS[task.status],
     resolveType(types, task.typeId).name,
-    `${PRIORITY_LABELS[task.priority]} priority`,
+    isNarrow ? `(${priority} priority)` : `${priority} (priority)`,
+    task.dueDate &&
+      `${isOverdue(task, today) ? "overdue" : "(due)"} ${shortDayLabel(task.dueDate, today)}`,
     `complexity ${task.complexity} of 5`,
-    task.dueDate && `due ${shortDayLabel(task.dueDate, today)}`,
-    isOverdue(task, today) && "overdue",
+    `in ${STATUS_LABELS[task.status]}`,
   ];
   return facts.filter(Boolean).join(", ");
 }

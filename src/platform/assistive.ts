@@ -17,3 +17,8 @@ export function moveFocusTo(view: View): void {
 
 /** Takes a control out of the Tab order where arrow keys reach it instead. */
 export const SKIPPED_BY_TAB: Pick<ViewProps, "tabIndex"> = {};
+
+/** Returns a function that puts focus, if it gets lost, back where it is now. A phone does that by itself. */
+export function rememberFocus(): () => void {
+  return () => {};
+}

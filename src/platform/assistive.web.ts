@@ -17,3 +17,11 @@ export function moveFocusTo(element: HTMLElement): void {
 }
 
 export const SKIPPED_BY_TAB = { tabIndex: -1 };
+
+export function rememberFocus(): () => void {
+  const { activeElement } = document;
+  return () => {
+    const isLost = document.activeElement === document.body;
+    if (isLost && activeElement instanceof HTMLElement) moveFocusTo(activeElement);
+  };
+}

@@ -9,8 +9,8 @@ import type { TaskDraft } from "@/domain/draft";
 import { STATUS_LABELS } from "@/domain/labels";
 import { moveTask, revertMove, type Destination } from "@/domain/move";
 import type { Settings } from "@/domain/schema";
-import { createTask, deleteTask, duplicateTask, editTask } from "@/domain/tasks";
 import { addType, deleteType, editType, type TypeDraft } from "@/domain/task-types";
+import { createTask, deleteTask, duplicateTask, editTask } from "@/domain/tasks";
 import type { Services } from "@/platform/services";
 import type { BoardStore } from "./board-store";
 

@@ -8,7 +8,7 @@ import {
 
 export const DURATION = { lift: 120, slide: 180, settle: 200, page: 240 } as const;
 
-/** A style that eases changes to these properties of an `Animated.View`, unless motion is reduced. */
+/** A style that eases changes to these properties of an `AnimatedView`, unless motion is reduced. */
 export function useEasing(
   properties: CSSTransitionProperties["transitionProperty"],
   duration: number,

@@ -4,6 +4,7 @@ import type { KeyboardEvent, MouseEvent } from "react";
 declare module "react-native" {
   interface ViewProps {
     inert?: boolean;
+    "aria-level"?: number;
     onContextMenu?: (event: MouseEvent) => void;
     onKeyDownCapture?: (event: KeyboardEvent) => void;
   }

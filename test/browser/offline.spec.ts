@@ -7,16 +7,13 @@ import { createApp } from "./support/app";
 import { test } from "./support/test";
 
 test.use({ serviceWorkers: "allow" });
-const untilCached = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
 test("after one visit every route starts with the network off, and nothing leaves the origin", async ({
   app,
   page,
-  context,
 }) => {
   await app.open(boardOf([task("A")]));
-  await untilCached(page);
-  await context.setOffline(true);
+  await app.goOffline();
   const ROUTES = {
     "/statistics": "Statistics",
     "/settings": "Settings",
@@ -60,7 +57,7 @@ test("a new build replaces the cached one and leaves the data alone", async ({ p
   const app = await createApp(page);
   await page.goto(site.url);
   await app.addTask("Survivor");
-  await untilCached(page);
+  await app.untilCached();
 
   const html = readFileSync(`${folder}/index.html`, "utf8");
   writeFileSync(`${folder}/index.html`, html.replace("<body>", '<body data-build="next">'));

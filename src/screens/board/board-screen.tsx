@@ -14,7 +14,7 @@ import { Stage } from "./stage";
 
 export function BoardScreen() {
   const { isWide, isShort } = useViewport();
-  const { columns, isSorted, isFiltered } = useShowing();
+  const { view, columns, isSorted, isFiltered } = useShowing();
   const actions = useActions();
   const restore = useRestore();
 
@@ -46,7 +46,7 @@ export function BoardScreen() {
     <Screen isTab toastClearance={isWide ? 0 : ADD_BUTTON_SIZE + SPACE.lg}>
       <TopBar folded={isShort && summary} />
       {!isShort && summary}
-      <Stage columns={columns} isSorted={isSorted} emptyState={emptyState} />
+      <Stage view={view} columns={columns} isSorted={isSorted} emptyState={emptyState} />
       {restore.sheet}
     </Screen>
   );

@@ -9,7 +9,7 @@ import { spotOf } from "./showing";
 
 interface FocusState {
   /** The card that should take focus as soon as its row is mounted. */
-  wanted: Task | null;
+  wanted?: Task;
   /** The row of each column that Tab stops at. Arrows reach the rest. */
   tabStops: Record<Status, number>;
 }
@@ -18,22 +18,18 @@ export type CardFocus = ReturnType<typeof createCardFocus>;
 
 /** Brings cards into view, and moves the focus of keyboards and screen readers among them. */
 export function createCardFocus({ lanes, pager, scene }: DragMachine, showing: () => Columns) {
-  const store = createStore<FocusState>(() => ({ wanted: null, tabStops: byStatus(() => 0) }));
+  const store = createStore<FocusState>(() => ({ tabStops: byStatus(() => 0) }));
 
-  /** Returns the card, or nothing if it is hidden or gone. */
-  function reveal(id: string): Task | undefined {
-    const spot = spotOf(showing(), id);
-    if (!spot) return undefined;
-    pager.goTo(spot.status);
+  /** Returns false if the card is hidden or gone. */
+  function focusOn(task: Pick<Task, "id"> | undefined): boolean {
+    const spot = task && spotOf(showing(), task.id);
+    if (!spot) return false;
+    const { status, index } = spot;
+    pager.goTo(status);
     // By the next frame the list has the change that put the card there.
-    requestAnimationFrame(() =>
-      lanes[spot.status].showRow(spot.index, listClearance(scene().layout)),
-    );
-    return showing()[spot.status][spot.index];
-  }
-
-  function focusOn(task: Task | undefined): void {
-    if (task) store.setState({ wanted: reveal(task.id) ?? null });
+    requestAnimationFrame(() => lanes[status].showRow(index, listClearance(scene().layout)));
+    store.setState({ wanted: showing()[status][index] });
+    return true;
   }
 
   /** The card level with this one, in the nearest column to that side that has any. */
@@ -51,7 +47,6 @@ export function createCardFocus({ lanes, pager, scene }: DragMachine, showing: (
 
   return {
     store,
-    reveal,
     focusOn,
 
     setTabStop(status: Status, index: number): void {

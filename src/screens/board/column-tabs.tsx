@@ -1,7 +1,8 @@
 import { memo } from "react";
 import { View, type LayoutChangeEvent } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useAnimatedStyle } from "react-native-reanimated";
 import { STATUS_ICONS } from "@/components/task-icons";
+import { AnimatedView } from "@/components/ui/animated-view";
 import { Icon } from "@/components/ui/icon";
 import { ShareBar } from "@/components/ui/share-bar";
 import { Tappable } from "@/components/ui/tappable";
@@ -59,7 +60,7 @@ const ColumnTab = memo(function ColumnTab({
       testID={`column-header-${status}`}
       role="tab"
       aria-selected={isOpen}
-      aria-label={`${STATUS_LABELS[status]}, ${countOf(count, "task")}`}
+      aria-label={countOf(count, `${STATUS_LABELS[status]} task`)}
       onPress={() => pager.goTo(status)}
       style={TAB}
     >
@@ -122,7 +123,7 @@ export function ColumnTabs({ columns, tabWidth, onLayout }: Props) {
   return (
     <View onLayout={onLayout}>
       <View role="tablist" aria-label="Columns" style={styles.tabs}>
-        <Animated.View style={[styles.highlight, { width: tabWidth }, slide]} />
+        <AnimatedView style={[styles.highlight, { width: tabWidth }, slide]} />
         {STATUSES.map((status) => (
           <ColumnTab
             key={status}

@@ -32,12 +32,10 @@ export function useShowing() {
   const stored = useBoard((board) => board.columns);
   const filter = useBoard((board) => board.settings.boardFilter);
   const sort = useBoard(sortOf);
-  const query = useBoardView((view) => view.query ?? "");
-  const columns = useMemo(
-    () => viewFor(filter, query, sort)(stored),
-    [stored, filter, query, sort],
-  );
-  return { columns, isSorted: sort !== "manual", isFiltered: isFiltering({ filter, query }) };
+  const query = useBoardView((state) => state.query ?? "");
+  const view = viewFor(filter, query, sort);
+  const columns = useMemo(() => view(stored), [view, stored]);
+  return { view, columns, isSorted: sort !== "manual", isFiltered: isFiltering({ filter, query }) };
 }
 
 export function spotOf(columns: Columns, id: string): Spot | undefined {

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { countTasks, type Columns } from "@/domain/board";
+import { useAnimatedStyle } from "react-native-reanimated";
+import { AnimatedView } from "@/components/ui/animated-view";
+import { countTasks } from "@/domain/board";
 import { STATUSES } from "@/domain/schema";
 import { useToday } from "@/hooks/use-today";
 import { useBoard } from "@/stores/board-context";
@@ -14,33 +15,31 @@ import { ColumnTabs } from "./column-tabs";
 import { ControlsContext } from "./controls";
 import { tameBrowserInput } from "./drag/browser-input";
 import { HeldCard } from "./drag/held-card";
+import type { Scene } from "./drag/machine";
 import { useDragGesture } from "./drag/use-drag-gesture";
 import { useSwipeGesture } from "./drag/use-pager";
 import { Lane } from "./lane";
 import { Revealer } from "./revealer";
 import { useNewControls } from "./use-new-controls";
-
 import { useStageLayout } from "./use-stage-layout";
 
 /** In a column narrower than this, a card drops its priority's word. */
 const NARROW_LANE = 220;
 
-interface Props {
-  columns: Columns;
-  isSorted: boolean;
+interface Props extends Omit<Scene, "layout"> {
   /** Shown over the columns when they are all empty. */
   emptyState: ReactNode;
 }
 
 /** The four columns, and everything that happens to the cards in them. */
-export function Stage({ columns, isSorted, emptyState }: Props) {
+export function Stage({ view, columns, isSorted, emptyState }: Props) {
   const styles = useStyles();
   const { layout, corner, onStageLayout, onHeaderLayout } = useStageLayout();
   const { isPaged, width, margin, laneGap } = layout;
   const total = countTasks(columns);
 
   const [menu, setMenu] = useState<OpenMenu | null>(null);
-  const controls = useNewControls({ layout, columns, isSorted }, (task) => setMenu({ task }));
+  const controls = useNewControls({ layout, view, columns, isSorted }, (task) => setMenu({ task }));
   const { machine, pager, pointer } = controls;
 
   const swipe = useSwipeGesture(pager, layout);
@@ -83,7 +82,7 @@ export function Stage({ columns, isSorted, emptyState }: Props) {
               <ColumnTabs columns={columns} tabWidth={layout.tabWidth} onLayout={onHeaderLayout} />
             )}
             <View id="lanes" style={[styles.window, isPaged && styles.lane]}>
-              <Animated.View style={[styles.strip, spacing, paging]}>
+              <AnimatedView style={[styles.strip, spacing, paging]}>
                 {STATUSES.map((status) => (
                   <Lane
                     key={status}
@@ -94,7 +93,7 @@ export function Stage({ columns, isSorted, emptyState }: Props) {
                     onHeaderLayout={onHeaderLayout}
                   />
                 ))}
-              </Animated.View>
+              </AnimatedView>
               {total === 0 && <View style={StyleSheet.absoluteFill}>{emptyState}</View>}
             </View>
             <HeldCard width={layout.cardWidth} />

@@ -33,7 +33,7 @@ export const TaskCard = memo(function TaskCard({
 }) {
   const styles = useStyles();
   const cardStyles = useCardStyles();
-  const { types, today } = use(CardContext);
+  const sentence = taskSentence(task, use(CardContext));
   const { keys, focus, commands, openMenu } = useControls();
 
   const card = useRef<View>(null);
@@ -41,7 +41,7 @@ export const TaskCard = memo(function TaskCard({
   useEffect(() => {
     if (!isWanted || !card.current) return;
     moveFocusTo(card.current);
-    focus.store.setState({ wanted: null });
+    focus.store.setState({ wanted: undefined });
   }, [isWanted, focus]);
 
   const [hasFocus, setHasFocus] = useState(false);
@@ -83,7 +83,7 @@ export const TaskCard = memo(function TaskCard({
         ref={card}
         testID={`card-${task.id}`}
         role="button"
-        aria-label={taskSentence(task, types, today)}
+        aria-label={sentence}
         accessibilityActions={SPOKEN_ACTIONS[task.status]}
         onAccessibilityAction={onSpokenAction}
         onPress={() => router.navigate({ pathname: "/task", params: { id: task.id } })}

@@ -1,7 +1,8 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
+import { leaveScreen } from "@/components/screen";
 import { guardPageExit } from "@/platform/page-exit";
 
 interface Exit {
@@ -21,7 +22,11 @@ export function useLeaveGuard(hasChanges: boolean) {
   }
 
   usePreventRemove(isGuarding, ({ data }) => ask(() => navigation.dispatch(data.action)));
-  useEffect(() => (isGuarding ? guardPageExit() : undefined), [isGuarding]);
+  const onBack = useEffectEvent(() => ask(leaveScreen));
+  useEffect(() => {
+    if (!isGuarding) return undefined;
+    return guardPageExit({ safePaths: ["/editor", "/types"], onBack: () => onBack() });
+  }, [isGuarding]);
   // In an effect, so that the guard is down before the navigator is asked again.
   useEffect(() => {
     if (exit?.isApproved) exit.go();

@@ -20,7 +20,7 @@ export function NoticeScreen({ title, message, children }: Props) {
         <View style={styles.column}>
           <Logo size={48} />
           <View style={styles.words}>
-            <Text role="heading" size="headline" weight="semibold">
+            <Text role="heading" aria-level={1} size="headline" weight="semibold">
               {title}
             </Text>
             <Text size="lead" tone="soft">

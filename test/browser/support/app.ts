@@ -55,6 +55,9 @@ export async function createApp(page, input = "finger") {
       await page.getByRole("main").waitFor();
     },
 
+    untilCached: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+    goOffline: () => app.untilCached().then(() => page.context().setOffline(true)),
+
     /** The board that a launch would find right now. */
     async stored() {
       const entries = Object.entries(await accessDatabase(page));

@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AnimatedView } from "@/components/ui/animated-view";
 import { useViewport } from "@/hooks/use-viewport";
 import { DURATION, EASE_OUT } from "@/styles/motion";
 import { plainStyles } from "@/styles/plain-styles";
@@ -49,9 +50,9 @@ export function DrawerFrame({ isLeaving, onDismiss, onLeft, children }: Props) {
   };
   return (
     <View style={styles.area} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+      <AnimatedView style={[StyleSheet.absoluteFill, fade]}>
         <Backdrop onTap={onDismiss} />
-      </Animated.View>
+      </AnimatedView>
       <BottomSheet
         ref={drawer}
         animatedIndex={openness}

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
 import { Modal, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetToasts } from "@/components/ui/toasts";
 import { useViewport } from "@/hooks/use-viewport";
+import { rememberFocus } from "@/platform/assistive";
 import { coverToasts } from "@/stores/toasts";
 import { DialogFrame, type Anchor } from "./dialog-frame";
 import { DrawerFrame } from "./drawer-frame";
@@ -32,15 +33,18 @@ export function Sheet({ children, onDismiss, onGone, anchor }: Props) {
   if (page !== lastPage) setLastPage(page);
 
   const isShowing = page !== null;
+  // Noted before the page mounts, since a field in it may take focus at once.
+  const restoreFocus = useMemo(() => (isShowing ? rememberFocus() : null), [isShowing]);
   const reportGone = useEffectEvent(() => onGone?.());
   useEffect(() => {
-    if (!isShowing) return undefined;
+    if (!restoreFocus) return undefined;
     const uncover = coverToasts();
     return () => {
       uncover();
+      restoreFocus();
       reportGone();
     };
-  }, [isShowing]);
+  }, [restoreFocus]);
 
   if (!page) return null;
   return (

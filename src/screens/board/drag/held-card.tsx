@@ -1,7 +1,8 @@
 import { memo } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
+import { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
 import { useShallow } from "zustand/react/shallow";
+import { AnimatedView } from "@/components/ui/animated-view";
 import { CardFace, useCardStyles } from "@/screens/board/card-face";
 import { useControls, useDragState } from "@/screens/board/controls";
 import { plainStyles } from "@/styles/plain-styles";
@@ -35,7 +36,7 @@ function FloatingCard({ task, origin, grip, width }: Props) {
 
   const place = { left: origin.x, top: origin.y, width, transformOrigin: [grip.x, grip.y, 0] };
   return (
-    <Animated.View
+    <AnimatedView
       id="held-card"
       testID="held-card"
       aria-hidden
@@ -44,8 +45,8 @@ function FloatingCard({ task, origin, grip, width }: Props) {
       <View style={useCardStyles().card}>
         <CardFace task={task} />
       </View>
-      <Animated.View style={[styles.shadow, shadow]} />
-    </Animated.View>
+      <AnimatedView style={[styles.shadow, shadow]} />
+    </AnimatedView>
   );
 }
 

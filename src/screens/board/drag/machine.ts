@@ -12,6 +12,8 @@ import type { CardMotion } from "./use-card-motion";
 /** What is on screen. */
 export interface Scene {
   layout: StageLayout;
+  /** Changes with the filter, the sort and the search. */
+  view: unknown;
   columns: Columns;
   isSorted: boolean;
 }
@@ -115,6 +117,8 @@ export function createDragMachine(firstScene: Scene, { lanes, motion, pager, mov
     setScene(next: Scene): void {
       const isSameGround =
         next.layout.width === scene.layout.width && shallow(next.columns, scene.columns);
+      if (next.view !== scene.view)
+        for (const lane of Object.values(lanes)) lane.scrollBy(-Infinity);
       scene = next;
       const drag = held();
       if (!drag || isSameGround) return;

@@ -43,7 +43,7 @@ export const TopBar = memo(function TopBar({ folded }: { folded: ReactNode }) {
   return (
     <View style={styles.bar}>
       <View style={styles.start}>
-        <View role="heading" aria-label="Fourlane" accessible style={styles.brand}>
+        <View role="heading" aria-level={1} aria-label="Fourlane" accessible style={styles.brand}>
           <Logo />
           {hasName && (
             <Text size="title" weight="semibold" numberOfLines={1}>
