@@ -36,14 +36,13 @@ interface PriorityProps {
 
 export const PriorityMark = memo(function PriorityMark(props: PriorityProps) {
   const { priority, size = "caption", isQuiet, isIconOnly } = props;
-  const label = PRIORITY_LABELS[priority];
   const tone = isQuiet ? "soft" : PRIORITY_ICONS[priority].tone;
   return (
-    <View role="img" aria-label={`${label} priority`} style={useStyles().mark}>
+    <View style={useStyles().mark}>
       <Icon glyph={PRIORITY_ICONS[priority].glyph} tone={tone} size={14} />
       {!isIconOnly && (
         <Text size={size} tone={tone}>
-          {label}
+          {PRIORITY_LABELS[priority]}
         </Text>
       )}
     </View>

@@ -1,4 +1,3 @@
-import { resolveType, type Board } from "./board";
 import { shortDayLabel } from "./date-labels";
 import { isOverdue } from "./days";
 import type { Priority, Sort, Status, Task } from "./schema";
@@ -30,24 +29,15 @@ export function positionLabel(status: Status, index: number, count: number): str
   return `${STATUS_LABELS[status]}, ${index + 1} of ${count}`;
 }
 
-/**
- * A whole card as one sentence. What the card does not show in words stands in brackets or comes
- * last, so that voice control can still match the words that it does show.
- */
-export function taskSentence(
-  task: Task,
-  context: { types: Board["types"]; today: string; isNarrow: boolean },
-): string {
-  const { types, today, isNarrow } = context;
-  const priority = PRIORITY_LABELS[task.priority];
+/** What follows a task's title when its card is read aloud as one sentence. */
+export function spokenFacts(task: Task, typeName: string, today: string): string {
   const facts = [
-    task.title,
-    resolveType(types, task.typeId).name,
-    isNarrow ? `(${priority} priority)` : `${priority} (priority)`,
-    task.dueDate &&
-      `${isOverdue(task, today) ? "overdue" : "(due)"} ${shortDayLabel(task.dueDate, today)}`,
-    `complexity ${task.complexity} of 5`,
     `in ${STATUS_LABELS[task.status]}`,
+    typeName,
+    `${PRIORITY_LABELS[task.priority]} priority`,
+    `complexity ${task.complexity} of 5`,
+    task.dueDate &&
+      `${isOverdue(task, today) ? "overdue since" : "due"} ${shortDayLabel(task.dueDate, today)}`,
   ];
   return facts.filter(Boolean).join(", ");
 }

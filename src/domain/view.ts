@@ -12,7 +12,7 @@ export function isFiltering({ filter, query }: Criteria): boolean {
   return filter.typeIds.length + filter.priorities.length + searchWords(query).length > 0;
 }
 
-export function matcherFor({ filter, query }: Criteria): (task: Task) => boolean {
+function matcherFor({ filter, query }: Criteria): (task: Task) => boolean {
   const { typeIds, priorities } = filter;
   const words = searchWords(query);
   return (task) =>

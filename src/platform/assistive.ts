@@ -5,7 +5,9 @@ export function announce(message: string): void {
 }
 
 /** A phone's screen reader does not read an alert merely because it appeared. */
-export const announceAlert = announce;
+export function announceAlert(message: string): void {
+  announce(message);
+}
 
 export function isScreenReaderOn(): Promise<boolean> {
   return AccessibilityInfo.isScreenReaderEnabled();

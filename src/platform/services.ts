@@ -1,9 +1,9 @@
 import type { Storage } from "@/storage/storage";
 
 /** Hands a cached file to the system. It resolves the same whether the user sends it or cancels. */
-export type ShareFile = (path: string) => Promise<void>;
+type ShareFile = (path: string) => Promise<void>;
 
-export interface PickedFile {
+interface PickedFile {
   size: number;
   readBytes: () => Promise<Uint8Array>;
   /** Drops the app's copy. The user's own file is never touched. */
@@ -11,7 +11,7 @@ export interface PickedFile {
 }
 
 /** Resolves to null when the user cancels. */
-export type PickFile = () => Promise<PickedFile | null>;
+type PickFile = () => Promise<PickedFile | null>;
 
 export interface Files {
   /** Returns the path to share. */
@@ -21,7 +21,7 @@ export interface Files {
   pickFile: PickFile;
 }
 
-export interface Claim {
+interface Claim {
   /** Asks the current owner to let go, and waits until it has. */
   takeOver: boolean;
   /** Called when another window wants the board, which passes on once this resolves. */

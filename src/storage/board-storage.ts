@@ -40,8 +40,6 @@ function unknownParts(keys: string[]): Part[] {
   return keys.map((key) => ({ key, tasks: [] }));
 }
 
-export type BoardStorage = ReturnType<typeof createBoardStorage>;
-
 /** Loads and saves a board, all or nothing. Call one method at a time. */
 export function createBoardStorage(storage: Storage) {
   let stored: Contents = { values: {}, parts: [] };

@@ -32,11 +32,11 @@ test("Acceptance 2: a new task shows in Backlog with its priority and dots", asy
   await app.open();
   await app.addTask("Buy paper", "Critical", "2");
   const card = app.column("backlog").getByRole("button", { name: "Buy paper" });
-  await expect(card.getByLabel("Critical priority").locator("svg")).toBeVisible();
+  await expect(card.locator("svg.lucide-flame")).toBeVisible();
   await expect(card.getByTestId("complexity").locator("*")).toHaveCount(2);
   await app.open();
   await expect(card).toHaveAccessibleName(
-    "Buy paper, Personal, Critical (priority), complexity 2 of 5, in Backlog",
+    "Buy paper in Backlog, Personal, Critical priority, complexity 2 of 5",
   );
 });
 

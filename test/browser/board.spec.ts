@@ -67,7 +67,7 @@ test("filters narrow the cards, counts and progress, and are stored", async ({ a
   await app.open(board);
   await app.checkbox("Work").tap();
   await expect(app.progress).toHaveText("33% completed · filtered1 of 3 tasks");
-  await expect(app.header("backlog")).toHaveAccessibleName("Backlog, 2 tasks");
+  await expect(app.header("backlog")).toHaveAccessibleName("2 Backlog tasks");
   await app.button("Priority").tap();
   await app.checkbox("High").tap();
   await app.choose("Done");

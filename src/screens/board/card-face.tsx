@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { FIRST_LAUNCH_BOARD, resolveType } from "@/domain/board";
 import { shortDayLabel } from "@/domain/date-labels";
 import { isOverdue } from "@/domain/days";
+import { spokenFacts } from "@/domain/labels";
 import type { Task } from "@/domain/schema";
 import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE } from "@/styles/tokens";
@@ -59,7 +60,7 @@ export const CardFace = memo(function CardFace({ task }: { task: Task }) {
       >
         {task.title}
       </Text>
-      <View style={styles.marks}>
+      <View role="img" aria-label={spokenFacts(task, type.name, today)} style={styles.marks}>
         <TypeBadge name={type.name} color={type.color} />
         <PriorityMark priority={task.priority} isQuiet={isCompleted} isIconOnly={isNarrow} />
         <ComplexityDots count={task.complexity} hasPill />

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
-import { memo, use, useEffect, useRef, useState, type KeyboardEvent, type MouseEvent } from "react";
+import { memo, useEffect, useRef, useState, type KeyboardEvent, type MouseEvent } from "react";
 import { Pressable, type AccessibilityActionEvent, type View } from "react-native";
 import { useStore } from "zustand";
 import { byStatus } from "@/domain/board";
-import { STATUS_LABELS, taskSentence } from "@/domain/labels";
+import { STATUS_LABELS } from "@/domain/labels";
 import { STATUSES, type Task } from "@/domain/schema";
 import { moveFocusTo, SKIPPED_BY_TAB } from "@/platform/assistive";
 import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, TOUCH_TARGET } from "@/styles/tokens";
-import { CardContext, CardFace, useCardStyles } from "./card-face";
+import { CardFace, useCardStyles } from "./card-face";
 import { useControls } from "./controls";
 import { ROW_GAP } from "./drag/geometry";
 import { ARROWS } from "./drag/key-steering";
@@ -33,7 +33,6 @@ export const TaskCard = memo(function TaskCard({
 }) {
   const styles = useStyles();
   const cardStyles = useCardStyles();
-  const sentence = taskSentence(task, use(CardContext));
   const { keys, focus, commands, openMenu } = useControls();
 
   const card = useRef<View>(null);
@@ -83,7 +82,6 @@ export const TaskCard = memo(function TaskCard({
         ref={card}
         testID={`card-${task.id}`}
         role="button"
-        aria-label={sentence}
         accessibilityActions={SPOKEN_ACTIONS[task.status]}
         onAccessibilityAction={onSpokenAction}
         onPress={() => router.navigate({ pathname: "/task", params: { id: task.id } })}

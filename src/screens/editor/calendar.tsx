@@ -2,7 +2,6 @@ import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { parseISO } from "date-fns/parseISO";
 import { startOfMonth } from "date-fns/startOfMonth";
-import { getCalendars } from "expo-localization";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
@@ -13,13 +12,12 @@ import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { fullDayLabel, monthLabel, weekdayInitial } from "@/domain/date-labels";
 import { dayOf } from "@/domain/days";
+import { firstWeekday } from "@/platform/first-weekday";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
 
 /** Always six weeks, so the sheet keeps its height from month to month. */
 function weeksAround(month: Date): string[][] {
-  // The device counts Sunday as 1, and Date counts it as 0.
-  const firstWeekday = (getCalendars()[0].firstWeekday ?? 2) - 1;
-  const lead = (month.getDay() - firstWeekday + 7) % 7;
+  const lead = (month.getDay() - firstWeekday() + 7) % 7;
   return Array.from({ length: 6 }, (_, week) =>
     Array.from({ length: 7 }, (__, weekday) => dayOf(addDays(month, week * 7 + weekday - lead))),
   );
@@ -37,7 +35,7 @@ export function Calendar({ value, today, onPick }: Props) {
   const isInMonth = (day: string) => day.startsWith(dayOf(month).slice(0, -2));
 
   function cellFor(day: string) {
-    if (!isInMonth(day)) return <View key={day} style={styles.cell} />;
+    const tone = isInMonth(day) ? "ink" : "soft";
     return (
       <Tappable
         key={day}
@@ -47,7 +45,7 @@ export function Calendar({ value, today, onPick }: Props) {
         style={[styles.cell, day === today && styles.today, day === value && styles.chosen]}
       >
         <Text
-          tone={day === value ? "onBrand" : "ink"}
+          tone={day === value ? "onBrand" : tone}
           weight={day === today ? "semibold" : "regular"}
         >
           {Number(day.slice(-2))}
