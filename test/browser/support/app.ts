@@ -129,7 +129,8 @@ export async function createApp(page, input = "finger") {
     scroller: (status) => app.column(status).locator("> div").first(),
     scrollOffset: (status) => app.scroller(status).evaluate((list) => list.scrollTop),
 
-    openMenu: (id) => app.button("Task actions", app.card(id).locator("..")).click(),
+    menuButton: (id) => app.button("Task actions", app.card(id).locator("..")),
+    openMenu: (id) => app.menuButton(id).click(),
 
     /** Presses the button that closes the open sheet. */
     async choose(name) {
