@@ -37,6 +37,7 @@
       }
       svg {
         flex-shrink: 0;
+        overflow: visible;
       }
       textarea {
         field-sizing: content;
@@ -76,6 +77,19 @@
       /* Unlike hidden overflow, this cannot be scrolled sideways by a focused card. */
       #lanes {
         overflow: clip;
+      }
+
+      /* Layers of their own, so that moving one paints no card again. */
+      #held-card,
+      #held-card > div,
+      #open-tab,
+      #lanes > div,
+      .legend-list-content-container {
+        will-change: transform;
+      }
+
+      #lanes > div > div {
+        content-visibility: auto;
       }
 
       #announcements {

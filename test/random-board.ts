@@ -29,7 +29,7 @@ export function randomBoard(size, seed) {
   const tasks = Array.from({ length: size }, (_, index) => {
     const script = pick(SCRIPTS);
     const words = (count) => Array.from({ length: count }, () => pick(script)).join(" ");
-    return task(`${seed}-${index}`.padStart(21, "t"), {
+    return task(`${index}_${seed}_`.padEnd(21, "t"), {
       title: words(3 + below(8)),
       description: below(3) === 0 ? words(5 + below(55)) : "",
       status: SPREAD[index % SPREAD.length],

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { rememberFocus } from "@/platform/assistive";
 import { plainStyles } from "@/styles/plain-styles";
+import { COVERED_STYLE } from "@/styles/stacking";
 import { READING_WIDTH, SPACE } from "@/styles/tokens";
 import { IconButton } from "./ui/icon-button";
 import { Text } from "./ui/text";
@@ -39,8 +40,11 @@ export function Screen({ isTab = false, toastClearance = 0, children }: ScreenPr
   return (
     <View
       role="main"
-      inert={!isFocused}
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+        !isFocused && COVERED_STYLE,
+      ]}
     >
       <View style={styles.fill}>
         {children}

@@ -1,5 +1,6 @@
-import { allTasks, type Board } from "./board";
-import { MAX_TYPES, type Task } from "./schema";
+import { allTasks, countTasks, type Board, type Column, type Columns } from "./board";
+import { remembering } from "./remembering";
+import { MAX_TYPES, STATUSES, type Task } from "./schema";
 import { formatCount } from "./text";
 
 export const MAX_TASKS = 20_000;
@@ -11,30 +12,37 @@ const BACKUP_OVERHEAD_BYTES = 200 * 1024;
 const MAX_TASKS_BYTES = MAX_FILE_BYTES - BACKUP_OVERHEAD_BYTES;
 
 const utf8 = new TextEncoder();
-const knownBytes = new WeakMap<Task, number>();
 
 /** What a task adds to a JSON array in UTF-8, its comma included. */
-export function bytesOf(task: Task): number {
-  const bytes = knownBytes.get(task) ?? utf8.encode(JSON.stringify(task)).length + 1;
-  knownBytes.set(task, bytes);
-  return bytes;
+export const bytesOf = remembering((task: Task) => jsonBytes(task) + 1);
+
+export function jsonBytes(value: object): number {
+  return utf8.encode(JSON.stringify(value)).length;
 }
 
 /** Needs no serialising: a UTF-16 unit takes six bytes of JSON at most, and the fixed fields 400. */
-function mostBytesOf({ id, title, description, typeId }: Task): number {
-  return 400 + 6 * (id.length + title.length + description.length + typeId.length);
-}
+const mostBytesOf = remembering((column: Column) => {
+  let units = 0;
+  for (const { id, title, description, typeId } of column) {
+    units += id.length + title.length + description.length + typeId.length;
+  }
+  return 400 * column.length + 6 * units;
+});
 
-export function fitsIn(tasks: readonly Task[], limit: number, sizeOf = bytesOf): boolean {
+const LEAST_TASK_BYTES = 200;
+
+/** Whether the tasks, as a JSON array, stay under a number of bytes. */
+export function fitsIn(columns: Columns, limit: number): boolean {
+  if (countTasks(columns) * LEAST_TASK_BYTES >= limit) return false;
+  if (STATUSES.reduce((sum, status) => sum + mostBytesOf(columns[status]), 0) < limit) return true;
   let total = 0;
-  return tasks.every((task) => (total += sizeOf(task)) < limit);
+  return allTasks(columns).every((task) => (total += bytesOf(task)) < limit);
 }
 
 /** Why a board could not be backed up and restored, or null when it can. */
-export function brokenLimit(board: Board): string | null {
-  const tasks = allTasks(board.columns);
-  if (board.types.length > MAX_TYPES) return `A board holds ${MAX_TYPES} types at most`;
-  if (tasks.length > MAX_TASKS) return `A board holds ${formatCount(MAX_TASKS)} tasks at most`;
-  const fits = fitsIn(tasks, MAX_TASKS_BYTES, mostBytesOf) || fitsIn(tasks, MAX_TASKS_BYTES);
-  return fits ? null : `A board holds ${MAX_FILE_MEGABYTES} MB at most`;
+export function brokenLimit({ columns, types }: Board): string | null {
+  if (types.length > MAX_TYPES) return `A board holds ${MAX_TYPES} types at most`;
+  if (countTasks(columns) > MAX_TASKS)
+    return `A board holds ${formatCount(MAX_TASKS)} tasks at most`;
+  return fitsIn(columns, MAX_TASKS_BYTES) ? null : `A board holds ${MAX_FILE_MEGABYTES} MB at most`;
 }

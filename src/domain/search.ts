@@ -1,3 +1,4 @@
+import { remembering } from "./remembering";
 import type { Task } from "./schema";
 
 const BEYOND_ASCII = /[\u0080-\uffff]/;
@@ -12,16 +13,9 @@ function fold(text: string): string {
   return bare.replaceAll("Ø", "O").replaceAll("Ł", "L").replaceAll("Đ", "D");
 }
 
-const foldedTasks = new WeakMap<Task, string>();
-
-export function searchableText(task: Task): string {
-  let text = foldedTasks.get(task);
-  if (text === undefined) {
-    text = fold(`${task.title}\n${task.description}`);
-    foldedTasks.set(task, text);
-  }
-  return text;
-}
+export const searchableText = remembering((task: Task) =>
+  fold(`${task.title}\n${task.description}`),
+);
 
 export function searchWords(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);

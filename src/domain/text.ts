@@ -8,7 +8,8 @@ export function fitsLength(text: string, limit: number): boolean {
 }
 
 export function formatCount(count: number): string {
-  return count.toLocaleString("en-US");
+  // `Intl` takes a while to start, which a small board's launch is spared.
+  return count < 1000 ? String(count) : count.toLocaleString("en-US");
 }
 
 /** "1 task", "1,200 tasks". */

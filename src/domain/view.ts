@@ -1,4 +1,5 @@
 import { byStatus, type Column, type Columns } from "./board";
+import { remembering } from "./remembering";
 import { PRIORITIES_HIGHEST_FIRST, type BoardFilter, type Sort, type Task } from "./schema";
 import { searchableText, searchWords } from "./search";
 
@@ -44,15 +45,10 @@ function sortColumn(column: Column, sort: Sort): Column {
 /** Returns the cards that show, in the order they show. An unchanged column keeps its identity. */
 export function createView(criteria: Criteria, sort: Sort): (columns: Columns) => Columns {
   const matches = isFiltering(criteria) ? matcherFor(criteria) : null;
-  const known = new WeakMap<Column, Column>();
-  return (columns) =>
-    byStatus((status) => {
-      const column = columns[status];
-      const showing =
-        known.get(column) ?? sortColumn(matches ? column.filter(matches) : column, sort);
-      known.set(column, showing);
-      return showing;
-    });
+  const show = remembering((column: Column) =>
+    sortColumn(matches ? column.filter(matches) : column, sort),
+  );
+  return (columns) => byStatus((status) => show(columns[status]));
 }
 
 export function toggled<Value>(chosen: Value[], value: Value): Value[] {

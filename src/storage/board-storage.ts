@@ -29,9 +29,9 @@ function contentsFor(board: Board, stored: Contents): Contents {
   };
   if (columns === stored.columns) return { ...stored, values };
 
-  const tasks = allTasks(columns);
-  const parts = splitIntoParts(tasks, stored.parts);
-  const tasksValue = parts.length > 0 ? { parts: parts.map((part) => part.key) } : tasks;
+  const parts = splitIntoParts(columns, stored.parts);
+  const tasksValue =
+    parts.length > 0 ? { parts: parts.map((part) => part.key) } : allTasks(columns);
   return { columns, parts, values: { ...values, tasks: JSON.stringify(tasksValue) } };
 }
 

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
-import { bytesOf, fitsIn } from "@/domain/limits";
+import { allTasks, type Columns } from "@/domain/board";
+import { bytesOf, fitsIn, jsonBytes } from "@/domain/limits";
 import type { Task } from "@/domain/schema";
 
 // Android writes a value of over 2 MB without complaint and can never read it again, so a large
@@ -30,7 +31,7 @@ function fill(groups: Task[][], tasks: Iterable<Task>): void {
   for (const task of tasks) {
     while (room < bytesOf(task)) {
       group = groups[++index] ??= [];
-      room = group.reduce((left, member) => left - bytesOf(member), MAX_PART_BYTES);
+      room = MAX_PART_BYTES - jsonBytes(group);
     }
     group.push(task);
     room -= bytesOf(task);
@@ -38,13 +39,13 @@ function fill(groups: Task[][], tasks: Iterable<Task>): void {
 }
 
 /**
- * The parts that hold `tasks`, or none when they fit one value. An unchanged part is returned as it
+ * The parts that hold the tasks, or none when they fit one value. An unchanged part is returned as it
  * is. A changed one takes a key that no stored part has, so the stored board stays whole meanwhile.
  */
-export function splitIntoParts(tasks: readonly Task[], stored: readonly Part[]): Part[] {
-  if (fitsIn(tasks, MAX_PLAIN_BYTES)) return [];
+export function splitIntoParts(columns: Columns, stored: readonly Part[]): Part[] {
+  if (fitsIn(columns, MAX_PLAIN_BYTES)) return [];
 
-  const unplaced = new Set(tasks);
+  const unplaced = new Set(allTasks(columns));
   const unchanged: Part[] = [];
   const changed: Task[][] = [];
   for (const part of stored) {

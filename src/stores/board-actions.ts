@@ -8,7 +8,7 @@ import {
 import type { TaskDraft } from "@/domain/draft";
 import { STATUS_LABELS } from "@/domain/labels";
 import { moveTask, revertMove, type Destination } from "@/domain/move";
-import type { Settings } from "@/domain/schema";
+import type { BoardFilter, Settings } from "@/domain/schema";
 import { addType, deleteType, editType, type TypeDraft } from "@/domain/task-types";
 import { createTask, deleteTask, duplicateTask, editTask } from "@/domain/tasks";
 import type { Services } from "@/platform/services";
@@ -41,7 +41,7 @@ export function createBoardActions({ state, commit }: BoardStore, { files, now, 
     moveTask(id: string, destination: Destination) {
       const before = current();
       const after = moveTask(before, id, destination, now());
-      const moved = findTask(after.columns, id);
+      const moved = after.columns[destination.status].find((task) => task.id === id);
       if (!moved || moved.status === findTask(before.columns, id)?.status) return commit(after);
       return commit(after, {
         message: `Moved to ${STATUS_LABELS[moved.status]}`,
@@ -69,6 +69,11 @@ export function createBoardActions({ state, commit }: BoardStore, { files, now, 
     },
 
     changeSettings: (changes: Partial<Settings>) => commit(changeSettings(current(), changes)),
+
+    changeFilter(change: (filter: BoardFilter) => Partial<BoardFilter>) {
+      const filter = current().settings.boardFilter;
+      return commit(changeSettings(current(), { boardFilter: { ...filter, ...change(filter) } }));
+    },
 
     undo: () => commit(state.getState().undo?.revert() ?? current()),
   };

@@ -1,21 +1,12 @@
-import {
-  Easing,
-  useReducedMotion,
-  withTiming,
-  type CSSTransitionProperties,
-  type SharedValue,
-} from "react-native-reanimated";
+import { Easing, useReducedMotion, withTiming, type SharedValue } from "react-native-reanimated";
 
 export const DURATION = { lift: 120, slide: 180, settle: 200, page: 240 } as const;
 
-/** A style that eases changes to these properties of an `AnimatedView`, unless motion is reduced. */
-export function useEasing(
-  properties: CSSTransitionProperties["transitionProperty"],
-  duration: number,
-) {
+/** A style that eases changes to one property of an `EasingView`, unless motion is reduced. */
+export function useEasing(property: "transform" | "opacity" | "width", duration: number) {
   const transition = {
-    transitionProperty: properties,
-    transitionDuration: duration,
+    transitionProperty: property,
+    transitionDuration: `${duration}ms`,
     transitionTimingFunction: "ease-out",
   } as const;
   return useReducedMotion() ? undefined : transition;

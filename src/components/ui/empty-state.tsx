@@ -6,7 +6,7 @@ import { Text } from "./text";
 
 export function EmptyState({ message, action }: { message: string; action?: ButtonProps }) {
   return (
-    <View style={styles.empty}>
+    <View pointerEvents="box-none" style={styles.empty}>
       <Text size="lead" tone="soft" align="center">
         {message}
       </Text>

@@ -4,7 +4,7 @@ import { usePalette } from "@/styles/palette";
 import { plainStyles } from "@/styles/plain-styles";
 import type { Tone } from "@/styles/themes";
 import { RADIUS } from "@/styles/tokens";
-import { AnimatedView } from "./animated-view";
+import { EasingView } from "./easing-view";
 
 interface Props {
   /** From 0 to 1. Any share above 0 is at least a dot. */
@@ -26,7 +26,7 @@ export function ShareBar({ share, thickness, tone = "brand", color }: Props) {
   } as const;
   return (
     <View style={styles.track}>
-      <AnimatedView style={[styles.fill, fill, useEasing("width", DURATION.settle)]} />
+      <EasingView style={[styles.fill, fill, useEasing("width", DURATION.settle)]} />
     </View>
   );
 }

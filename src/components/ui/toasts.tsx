@@ -1,4 +1,5 @@
 import X from "lucide-react-native/icons/x";
+import { memo, useDeferredValue } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { dismissToast, useToasts, type Toast } from "@/stores/toasts";
@@ -7,7 +8,7 @@ import { IconButton } from "./icon-button";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
 
-function ToastBar({ toast }: { toast: Toast }) {
+const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }) {
   const { message, action } = toast;
   const dismiss = () => dismissToast(toast);
   return (
@@ -36,11 +37,12 @@ function ToastBar({ toast }: { toast: Toast }) {
       <IconButton label="Dismiss" glyph={X} tone="onToast" size={16} onPress={dismiss} />
     </View>
   );
-}
+});
 
 /** The toasts of a screen, kept clear of whatever sits at its bottom and right. */
 export function ScreenToasts({ bottom, right }: { bottom: number; right: number }) {
-  const notice = useToasts((toasts) => toasts.notice);
+  // The change that a notice tells of is drawn first.
+  const notice = useDeferredValue(useToasts((toasts) => toasts.notice));
   const problem = useToasts((toasts) => (toasts.openSheets > 0 ? null : toasts.problem));
   return (
     <View

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { memo } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { AnimatedView } from "@/components/ui/animated-view";
+import { EasingView } from "@/components/ui/easing-view";
 import { Icon } from "@/components/ui/icon";
 import { Tappable } from "@/components/ui/tappable";
 import { DURATION, useEasing } from "@/styles/motion";
@@ -31,12 +31,12 @@ const Face = memo(function Face() {
 export function AddButton() {
   const isHidden = useDragState((state) => heldDrag(state) !== null);
   return (
-    <AnimatedView
+    <EasingView
       pointerEvents={isHidden ? "none" : "auto"}
       style={[CORNER, { opacity: isHidden ? 0 : 1 }, useEasing("opacity", DURATION.lift)]}
     >
       <Face />
-    </AnimatedView>
+    </EasingView>
   );
 }
 

@@ -11,7 +11,7 @@ export type CardCommands = ReturnType<typeof createCardCommands>;
 /** How the board moves a card, for the drag, the menu, the keyboard and screen readers alike. */
 export function createCardCommands({ store, actions }: OpenBoard) {
   const board = () => store.state.getState().board;
-  const showing = () => showingOn(board());
+  const showing = () => showingOn(board()).columns;
 
   function explainSort(): void {
     const sort = SORT_LABELS[sortOf(board())].toLowerCase();

@@ -1,14 +1,15 @@
 import { createStore } from "zustand/vanilla";
 import { byStatus, type Columns } from "@/domain/board";
 import { STATUSES, type Status, type Task } from "@/domain/schema";
-import { listClearance } from "./drag/geometry";
 import type { Step } from "./drag/key-steering";
 import type { DragMachine } from "./drag/machine";
 import { slotNearest } from "./drag/slots";
 import { spotOf } from "./showing";
 
+const SCROLL_REST_MS = 250;
+
 interface FocusState {
-  /** The card that should take focus as soon as its row is mounted. */
+  /** The card that its list should scroll to, and that takes focus once its row is mounted. */
   wanted?: Task;
   /** The row of each column that Tab stops at. Arrows reach the rest. */
   tabStops: Record<Status, number>;
@@ -19,6 +20,7 @@ export type CardFocus = ReturnType<typeof createCardFocus>;
 /** Brings cards into view, and moves the focus of keyboards and screen readers among them. */
 export function createCardFocus({ lanes, pager, scene }: DragMachine, showing: () => Columns) {
   const store = createStore<FocusState>(() => ({ tabStops: byStatus(() => 0) }));
+  const tabStopTimers = new Map<Status, ReturnType<typeof setTimeout>>();
 
   /** Returns false if the card is hidden or gone. */
   function focusOn(task: Pick<Task, "id"> | undefined): boolean {
@@ -26,8 +28,6 @@ export function createCardFocus({ lanes, pager, scene }: DragMachine, showing: (
     if (!spot) return false;
     const { status, index } = spot;
     pager.goTo(status);
-    // By the next frame the list has the change that put the card there.
-    requestAnimationFrame(() => lanes[status].showRow(index, listClearance(scene().layout)));
     store.setState({ wanted: showing()[status][index] });
     return true;
   }
@@ -49,8 +49,12 @@ export function createCardFocus({ lanes, pager, scene }: DragMachine, showing: (
     store,
     focusOn,
 
+    /** Waits for the scrolling to end, which would otherwise render two more cards for each row. */
     setTabStop(status: Status, index: number): void {
-      store.setState(({ tabStops }) => ({ tabStops: { ...tabStops, [status]: index } }));
+      clearTimeout(tabStopTimers.get(status));
+      const settle = () =>
+        store.setState(({ tabStops }) => ({ tabStops: { ...tabStops, [status]: index } }));
+      tabStopTimers.set(status, setTimeout(settle, SCROLL_REST_MS));
     },
 
     walk(from: Task, { across, down }: Step): void {

@@ -1,24 +1,28 @@
 import { LegendList, type LegendListRenderItemProps } from "@legendapp/list/react-native";
-import { memo, useMemo } from "react";
+import { memo, use, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import type { Column } from "@/domain/board";
 import type { Status, Task } from "@/domain/schema";
-import { useControls } from "./controls";
+import { SKIPPED_BY_TAB } from "@/platform/assistive";
+import { CardContext } from "./card-face";
+import { useControls, usePage } from "./controls";
 import { listClearance, type StageLayout } from "./drag/geometry";
 import { USUAL_ROW_SIZE } from "./drag/lane-list";
 import { ListFoot, ListHead } from "./drag/list-ends";
 import { SlidingRow } from "./drag/sliding-row";
 import { TaskCard } from "./task-card";
 
-/** Beyond the tallest card, so that a row which slides into view is already there. */
-const DRAW_DISTANCE = 200;
+/** The list draws half as far again ahead, so a row that slides into view is already there. */
+const DRAW_DISTANCE = 130;
 const FILL = { flex: 1, minHeight: 0 };
 
 function CardRow({ task, index }: { task: Task; index: number }) {
-  const isTabStop = useStore(
+  const { isPaged } = use(CardContext);
+  const isFirstInView = useStore(
     useControls().focus.store,
     ({ tabStops }) => tabStops[task.status] === index,
   );
+  const isTabStop = usePage((page) => isFirstInView && (!isPaged || page === task.status));
   return (
     <SlidingRow task={task} index={index}>
       <TaskCard task={task} isTabStop={isTabStop} />
@@ -34,14 +38,24 @@ function idOf(task: Task): string {
   return task.id;
 }
 
-export interface CardListProps {
+interface Props {
   status: Status;
   tasks: Column;
   layout: StageLayout;
 }
 
-export const CardList = memo(function CardList({ status, tasks, layout }: CardListProps) {
+export const CardList = memo(function CardList({ status, tasks, layout }: Props) {
   const { machine, focus } = useControls();
+  const wanted = useStore(focus.store, (state) =>
+    state.wanted?.status === status ? state.wanted : undefined,
+  );
+  useEffect(() => {
+    const index = wanted ? tasks.indexOf(wanted) : -1;
+    if (index === -1) return;
+    // By the next frame the list has placed the change that put the card there.
+    requestAnimationFrame(() => machine.lanes[status].showRow(index, listClearance(layout)));
+  }, [wanted, tasks, machine, status, layout]);
+
   const steadyProps = useMemo(
     () => ({
       estimatedListSize: { width: layout.laneWidth, height: layout.listHeight },
@@ -66,6 +80,7 @@ export const CardList = memo(function CardList({ status, tasks, layout }: CardLi
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={FILL}
+      {...SKIPPED_BY_TAB}
       {...steadyProps}
     />
   );

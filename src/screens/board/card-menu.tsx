@@ -4,6 +4,7 @@ import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { useRef } from "react";
+import { useStore } from "zustand";
 import { DeleteTaskPage } from "@/components/delete-task-page";
 import { STATUS_ICONS } from "@/components/task-icons";
 import { Group } from "@/components/ui/group";
@@ -17,7 +18,7 @@ import { STATUS_LABELS } from "@/domain/labels";
 import type { Destination } from "@/domain/move";
 import { STATUSES, type Task } from "@/domain/schema";
 import { useActions } from "@/stores/board-context";
-import { useControls } from "./controls";
+import { useControls, type OpenMenu } from "./controls";
 import type { Point } from "./drag/geometry";
 
 interface PageProps {
@@ -63,23 +64,13 @@ function MenuPage({ task, onMove, onEdit, onDelete }: PageProps) {
   );
 }
 
-export interface OpenMenu {
-  task: Task;
-  isConfirming?: boolean;
-}
-
-interface Props {
-  menu: OpenMenu | null;
-  /** The stage's top left corner in the window. */
-  stageCorner: Point;
-  onChange: (menu: OpenMenu | null) => void;
-}
-
-export function CardMenu({ menu, stageCorner, onChange }: Props) {
+/** `stageCorner` is the stage's top left corner in the window. */
+export function CardMenu({ stageCorner }: { stageCorner: Point }) {
   const actions = useActions();
-  const { machine, commands, focus } = useControls();
+  const { machine, commands, focus, menu: menuStore } = useControls();
+  const menu = useStore(menuStore);
   const refocus = useRef<(() => void) | null>(null);
-  const close = () => onChange(null);
+  const close = () => menuStore.setState(null);
 
   function closeWith(task: Task, change: () => void): void {
     refocus.current = focus.keepNear(task);
@@ -106,7 +97,7 @@ export function CardMenu({ menu, stageCorner, onChange }: Props) {
           close();
           router.navigate({ pathname: "/editor", params: { id: task.id } });
         }}
-        onDelete={() => onChange({ task, isConfirming: true })}
+        onDelete={() => menuStore.setState({ task, isConfirming: true })}
       />
     );
   }

@@ -4,13 +4,10 @@ import { useAnimatedStyle } from "react-native-reanimated";
 import { STATUS_ICONS } from "@/components/task-icons";
 import { AnimatedView } from "@/components/ui/animated-view";
 import { Icon } from "@/components/ui/icon";
-import { ShareBar } from "@/components/ui/share-bar";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
-import { countTasks, type Columns } from "@/domain/board";
 import { STATUS_LABELS } from "@/domain/labels";
 import { STATUSES, type Status } from "@/domain/schema";
-import { shareOf } from "@/domain/statistics";
 import { countOf, formatCount } from "@/domain/text";
 import { useViewport } from "@/hooks/use-viewport";
 import { plainStyles } from "@/styles/plain-styles";
@@ -18,6 +15,8 @@ import { RADIUS, SPACE } from "@/styles/tokens";
 import { useControls, useDragState, usePage } from "./controls";
 import { clamp, TABS_MARGIN } from "./drag/geometry";
 import { heldDrag } from "./drag/state";
+import { ColumnShare } from "./lane-header";
+import { useShowing } from "./showing";
 
 /** What "In Progress" and one digit take at the normal text size. */
 const NAME_WIDTH = 66;
@@ -37,23 +36,15 @@ function DropOutline({ status, isOpen }: { status: Status; isOpen: boolean }) {
 
 interface TabProps {
   status: Status;
-  count: number;
-  total: number;
   padding: number;
   hasName: boolean;
   isStacked: boolean;
 }
 
-const ColumnTab = memo(function ColumnTab({
-  status,
-  count,
-  total,
-  padding,
-  hasName,
-  isStacked,
-}: TabProps) {
+const ColumnTab = memo(function ColumnTab({ status, padding, hasName, isStacked }: TabProps) {
   const styles = useStyles();
   const { pager } = useControls();
+  const count = useShowing(({ columns }) => columns[status].length);
   const isOpen = usePage((page) => page === status);
   return (
     <Tappable
@@ -82,7 +73,7 @@ const ColumnTab = memo(function ColumnTab({
             {STATUS_LABELS[status]}
           </Text>
         )}
-        <ShareBar share={shareOf(count, total)} tone={STATUS_ICONS[status].tone} thickness={4} />
+        <ColumnShare status={status} />
       </View>
     </Tappable>
   );
@@ -98,13 +89,12 @@ function OpenColumnName() {
 }
 
 interface Props {
-  columns: Columns;
   tabWidth: number;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** A phone's four column headers, always in view. */
-export function ColumnTabs({ columns, tabWidth, onLayout }: Props) {
+export function ColumnTabs({ tabWidth, onLayout }: Props) {
   const styles = useStyles();
   const { position } = useControls().pager;
   const slide = useAnimatedStyle(() => ({
@@ -112,8 +102,8 @@ export function ColumnTabs({ columns, tabWidth, onLayout }: Props) {
   }));
 
   const { textScale } = useViewport();
-  const longestCount = Math.max(
-    ...STATUSES.map((status) => formatCount(columns[status].length).length),
+  const longestCount = useShowing(({ columns }) =>
+    Math.max(...STATUSES.map((status) => formatCount(columns[status].length).length)),
   );
   const countWidth = ICON_WIDTH + SPACE.xxs + longestCount * DIGIT_WIDTH * textScale;
   const hasName = NAME_WIDTH * textScale <= tabWidth - SPACE.sm;
@@ -123,13 +113,11 @@ export function ColumnTabs({ columns, tabWidth, onLayout }: Props) {
   return (
     <View onLayout={onLayout}>
       <View role="tablist" aria-label="Columns" style={styles.tabs}>
-        <AnimatedView style={[styles.highlight, { width: tabWidth }, slide]} />
+        <AnimatedView id="open-tab" style={[styles.highlight, { width: tabWidth }, slide]} />
         {STATUSES.map((status) => (
           <ColumnTab
             key={status}
             status={status}
-            count={columns[status].length}
-            total={countTasks(columns)}
             padding={padding}
             hasName={hasName}
             isStacked={countWidth > tabWidth - SPACE.xxs}

@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import { useStore } from "zustand";
+import { useStore, type StoreApi } from "zustand";
 import type { Status, Task } from "@/domain/schema";
 import type { CardCommands } from "./card-commands";
 import type { CardFocus } from "./card-focus";
@@ -8,6 +8,11 @@ import type { DragMachine } from "./drag/machine";
 import type { DragState } from "./drag/state";
 import type { Pager } from "./drag/use-pager";
 
+export interface OpenMenu {
+  task: Task;
+  isConfirming: boolean;
+}
+
 /** Everything that acts on cards. It never changes, so reading it renders nothing again. */
 export interface Controls {
   machine: DragMachine;
@@ -15,6 +20,7 @@ export interface Controls {
   keys: KeySteering;
   focus: CardFocus;
   commands: CardCommands;
+  menu: StoreApi<OpenMenu | null>;
   openMenu: (task: Task) => void;
 }
 

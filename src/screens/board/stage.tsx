@@ -1,45 +1,47 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useEffect, useLayoutEffect, useMemo, useRef } from "react";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useAnimatedStyle } from "react-native-reanimated";
 import { AnimatedView } from "@/components/ui/animated-view";
-import { countTasks } from "@/domain/board";
 import { STATUSES } from "@/domain/schema";
 import { useToday } from "@/hooks/use-today";
 import { useBoard } from "@/stores/board-context";
 import { plainStyles } from "@/styles/plain-styles";
 import { AddButton } from "./add-button";
 import { CardContext } from "./card-face";
-import { CardMenu, type OpenMenu } from "./card-menu";
+import { CardMenu } from "./card-menu";
 import { ColumnTabs } from "./column-tabs";
-import { ControlsContext } from "./controls";
+import { ControlsContext, useControls } from "./controls";
 import { tameBrowserInput } from "./drag/browser-input";
+import type { StageLayout } from "./drag/geometry";
 import { HeldCard } from "./drag/held-card";
-import type { Scene } from "./drag/machine";
 import { useDragGesture } from "./drag/use-drag-gesture";
 import { useSwipeGesture } from "./drag/use-pager";
+import { EmptyBoard } from "./empty-board";
 import { Lane } from "./lane";
 import { Revealer } from "./revealer";
+import { useShowing } from "./showing";
 import { useNewControls } from "./use-new-controls";
 import { useStageLayout } from "./use-stage-layout";
 
 /** In a column narrower than this, a card drops its priority's word. */
 const NARROW_LANE = 220;
 
-interface Props extends Omit<Scene, "layout"> {
-  /** Shown over the columns when they are all empty. */
-  emptyState: ReactNode;
+/** Tells the drag what is on screen, without the whole stage rendering again for each change. */
+function SceneKeeper({ layout }: { layout: StageLayout }) {
+  const { machine } = useControls();
+  const showing = useShowing((all) => all);
+  useLayoutEffect(() => machine.setScene({ ...showing, layout }), [machine, showing, layout]);
+  return null;
 }
 
 /** The four columns, and everything that happens to the cards in them. */
-export function Stage({ view, columns, isSorted, emptyState }: Props) {
+export const Stage = memo(function Stage() {
   const styles = useStyles();
-  const { layout, corner, onStageLayout, onHeaderLayout } = useStageLayout();
+  const { layout, top, corner, onStageLayout, onHeaderLayout } = useStageLayout();
   const { isPaged, width, margin, laneGap } = layout;
-  const total = countTasks(columns);
 
-  const [menu, setMenu] = useState<OpenMenu | null>(null);
-  const controls = useNewControls({ layout, view, columns, isSorted }, (task) => setMenu({ task }));
+  const controls = useNewControls(layout);
   const { machine, pager, pointer } = controls;
 
   const swipe = useSwipeGesture(pager, layout);
@@ -69,6 +71,7 @@ export function Stage({ view, columns, isSorted, emptyState }: Props) {
 
   return (
     <ControlsContext value={controls}>
+      <SceneKeeper layout={layout} />
       <CardContext value={cardContext}>
         <GestureDetector gesture={gesture} touchAction="pan-y" enableContextMenu>
           <View
@@ -78,34 +81,30 @@ export function Stage({ view, columns, isSorted, emptyState }: Props) {
             onLayout={onStageLayout}
             style={styles.stage}
           >
-            {isPaged && (
-              <ColumnTabs columns={columns} tabWidth={layout.tabWidth} onLayout={onHeaderLayout} />
-            )}
+            {isPaged && <ColumnTabs tabWidth={layout.tabWidth} onLayout={onHeaderLayout} />}
             <View id="lanes" style={[styles.window, isPaged && styles.lane]}>
               <AnimatedView style={[styles.strip, spacing, paging]}>
                 {STATUSES.map((status) => (
                   <Lane
                     key={status}
                     status={status}
-                    tasks={columns[status]}
-                    total={total}
                     layout={layout}
                     onHeaderLayout={onHeaderLayout}
                   />
                 ))}
               </AnimatedView>
-              {total === 0 && <View style={StyleSheet.absoluteFill}>{emptyState}</View>}
             </View>
             <HeldCard width={layout.cardWidth} />
           </View>
         </GestureDetector>
       </CardContext>
+      <EmptyBoard top={top + layout.headerHeight} />
       {isPaged && <AddButton />}
-      <CardMenu menu={menu} stageCorner={corner} onChange={setMenu} />
+      <CardMenu stageCorner={corner} />
       <Revealer />
     </ControlsContext>
   );
-}
+});
 
 const useStyles = plainStyles((colors) => ({
   stage: { flex: 1 },

@@ -1,21 +1,25 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useLayoutEffect, useState } from "react";
+import { useCallback, useState } from "react";
 import { AppState } from "react-native";
+import { createStore } from "zustand/vanilla";
 import { byStatus } from "@/domain/board";
 import type { Task } from "@/domain/schema";
 import { listenToKeys } from "@/platform/keys";
 import { useOpenBoard } from "@/stores/board-context";
 import { createCardCommands } from "./card-commands";
 import { createCardFocus } from "./card-focus";
+import type { OpenMenu } from "./controls";
+import type { StageLayout } from "./drag/geometry";
 import { createKeySteering } from "./drag/key-steering";
 import { createLaneList } from "./drag/lane-list";
-import { createDragMachine, type Scene } from "./drag/machine";
+import { createDragMachine } from "./drag/machine";
 import { createPointerSteering } from "./drag/pointer-steering";
 import { useCardMotion } from "./drag/use-card-motion";
 import { usePager } from "./drag/use-pager";
+import { showingOn } from "./showing";
 
-/** Builds the stage's controls once, and keeps them told of what is on screen. */
-export function useNewControls(scene: Scene, openMenu: (task: Task) => void) {
+/** Builds the stage's controls once. */
+export function useNewControls(layout: StageLayout) {
   const open = useOpenBoard();
   const pager = usePager();
   const motion = useCardMotion();
@@ -23,6 +27,9 @@ export function useNewControls(scene: Scene, openMenu: (task: Task) => void) {
   const [controls] = useState(() => {
     const commands = createCardCommands(open);
     const { move, showing, explainSort } = commands;
+    const menu = createStore<OpenMenu | null>(() => null);
+    const openMenu = (task: Task) => menu.setState({ task, isConfirming: false });
+    const scene = { ...showingOn(open.store.state.getState().board), layout };
     const machine = createDragMachine(scene, {
       lanes: byStatus(createLaneList),
       motion,
@@ -32,11 +39,9 @@ export function useNewControls(scene: Scene, openMenu: (task: Task) => void) {
     const focus = createCardFocus(machine, showing);
     const keys = createKeySteering(machine, { explainSort, onPutDown: focus.focusOn });
     const pointer = createPointerSteering(machine, openMenu);
-    return { machine, pager, keys, pointer, focus, commands, openMenu };
+    return { machine, pager, keys, pointer, focus, commands, menu, openMenu };
   });
   const { machine, keys } = controls;
-
-  useLayoutEffect(() => machine.setScene(scene), [machine, scene]);
 
   useFocusEffect(
     useCallback(() => {

@@ -21,15 +21,19 @@ export function useStageLayout() {
     [width, height, headerHeight, isPaged],
   );
 
-  // A browser measures a screen that another one covers as nothing.
   const onStageLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
-    if (nativeEvent.layout.height === 0) return;
     setTop(nativeEvent.layout.y);
     setHeight(nativeEvent.layout.height);
   }, []);
   const onHeaderLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
-    if (nativeEvent.layout.height > 0) setHeaderHeight(nativeEvent.layout.height);
+    setHeaderHeight(nativeEvent.layout.height);
   }, []);
 
-  return { layout, corner: { x: insets.left, y: insets.top + top }, onStageLayout, onHeaderLayout };
+  return {
+    layout,
+    top,
+    corner: { x: insets.left, y: insets.top + top },
+    onStageLayout,
+    onHeaderLayout,
+  };
 }

@@ -7,6 +7,7 @@ import { OpenBoardContext } from "@/stores/board-context";
 import { revealTask } from "@/stores/board-view";
 import type { OpenBoard } from "@/stores/launcher";
 import { dismissToast, showNotice, showProblem, type Toast } from "@/stores/toasts";
+import { PUSH_PRESENTATION } from "@/styles/stacking";
 import { CrashBoundary } from "./crash-boundary";
 import { Themed } from "./themed";
 
@@ -41,7 +42,7 @@ function reportChanges({ store, actions }: OpenBoard): () => void {
 const Routes = memo(function Routes() {
   return (
     <CrashBoundary>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false, presentation: PUSH_PRESENTATION }} />
     </CrashBoundary>
   );
 });

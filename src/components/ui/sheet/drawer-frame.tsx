@@ -1,7 +1,16 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useReducer,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useAnimatedStyle, useSharedValue, type SharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AnimatedView } from "@/components/ui/animated-view";
 import { useViewport } from "@/hooks/use-viewport";
@@ -19,15 +28,62 @@ interface Props {
 
 const SLIDE = { duration: DURATION.settle, easing: EASE_OUT };
 
-export function DrawerFrame({ isLeaving, onDismiss, onLeft, children }: Props) {
+interface DrawerProps {
+  ref: Ref<BottomSheet>;
+  /** From -1, closed, to 0, open. */
+  openness: SharedValue<number>;
+  roomHeight: number;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Costly to render, so sliding away does not render it again. */
+const Drawer = memo(function Drawer({ ref, openness, roomHeight, onClose, children }: DrawerProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bounds = {
+    maxHeight: roomHeight - insets.top - SPACE.xl,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <BottomSheet
+      ref={ref}
+      animatedIndex={openness}
+      animationConfigs={SLIDE}
+      enablePanDownToClose
+      enableOverDrag={false}
+      activeOffsetY={SPACE.md}
+      onClose={onClose}
+      handleComponent={null}
+      backgroundComponent={null}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetView>
+        <View style={[styles.drawer, bounds]}>
+          <View style={styles.handle} />
+          {children}
+        </View>
+      </BottomSheetView>
+    </BottomSheet>
+  );
+});
+
+export function DrawerFrame({ isLeaving, onDismiss, onLeft, children }: Props) {
+  const styles = useStyles();
   const [height, setHeight] = useState(useViewport().height);
   const drawer = useRef<BottomSheet>(null);
-
-  /** From -1, closed, to 0, open. */
   const openness = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: openness.get() + 1 }));
+
+  const [closings, countClosing] = useReducer((count) => count + 1, 0);
+  const reportSwipedAway = useEffectEvent(() => isLeaving || onDismiss());
+  useEffect(() => {
+    if (closings > 0) reportSwipedAway();
+  }, [closings]);
 
   const reportLeft = useEffectEvent(onLeft);
   useEffect(() => {
@@ -42,42 +98,19 @@ export function DrawerFrame({ isLeaving, onDismiss, onLeft, children }: Props) {
     };
   }, [isLeaving]);
 
-  const bounds = {
-    maxHeight: height - insets.top - SPACE.xl,
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
   return (
-    <View style={styles.area} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View
+      inert={isLeaving}
+      pointerEvents={isLeaving ? "none" : "auto"}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={styles.area}
+    >
       <AnimatedView style={[StyleSheet.absoluteFill, fade]}>
         <Backdrop onTap={onDismiss} />
       </AnimatedView>
-      <BottomSheet
-        ref={drawer}
-        animatedIndex={openness}
-        animationConfigs={SLIDE}
-        enablePanDownToClose
-        enableOverDrag={false}
-        activeOffsetY={SPACE.md}
-        onClose={onDismiss}
-        handleComponent={null}
-        backgroundComponent={null}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
-        <BottomSheetView>
-          <View
-            inert={isLeaving}
-            pointerEvents={isLeaving ? "none" : "auto"}
-            style={[styles.drawer, bounds]}
-          >
-            <View style={styles.handle} />
-            {children}
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
+      <Drawer ref={drawer} openness={openness} roomHeight={height} onClose={countClosing}>
+        {children}
+      </Drawer>
     </View>
   );
 }

@@ -16,43 +16,54 @@ const SHRUNK_SCALE = 0.5;
 /** A shrunk card hangs this far under the finger, clear of the tab that it is over. */
 const SHRUNK_DROP = 40;
 
-type Props = Pick<Drag, "task" | "origin" | "grip"> & { width: number };
+const PARKED = { origin: { x: 0, y: -10_000 }, grip: { x: 0, y: 0 }, isLifted: false };
 
-function FloatingCard({ task, origin, grip, width }: Props) {
+type Props = Pick<Drag, "task" | "origin" | "grip"> & { isLifted: boolean; width: number };
+
+function FloatingCard({ task, origin, grip, isLifted, width }: Props) {
   const styles = useStyles();
   const { x, y, raised, shrunk, opacity } = useControls().machine.motion.values;
   const tilt = useReducedMotion() ? 0 : TILT_DEGREES;
 
-  const pose = useAnimatedStyle(() => ({
+  const travel = useAnimatedStyle(() => ({
     opacity: opacity.get(),
     transform: [
       { translateX: x.get() },
       { translateY: y.get() + shrunk.get() * (SHRUNK_DROP + grip.y * SHRUNK_SCALE) },
+    ],
+  }));
+  // On a view of its own: a browser moves a straight layer far more cheaply than a tilted one.
+  const pose = useAnimatedStyle(() => ({
+    transform: [
       { scale: 1 + raised.get() * LIFT_GROWTH - shrunk.get() * (1 - SHRUNK_SCALE) },
       { rotate: `${raised.get() * tilt}deg` },
     ],
   }));
   const shadow = useAnimatedStyle(() => ({ opacity: raised.get() }));
 
-  const place = { left: origin.x, top: origin.y, width, transformOrigin: [grip.x, grip.y, 0] };
+  const place = { left: origin.x, top: origin.y, width };
   return (
-    <AnimatedView
-      id="held-card"
-      testID="held-card"
-      aria-hidden
-      style={[styles.floating, place, pose]}
-    >
-      <View style={useCardStyles().card}>
-        <CardFace task={task} />
-      </View>
-      <AnimatedView style={[styles.shadow, shadow]} />
+    <AnimatedView id="held-card" aria-hidden style={[styles.floating, place, travel]}>
+      <AnimatedView
+        testID={isLifted ? "held-card" : undefined}
+        style={[{ transformOrigin: [grip.x, grip.y, 0] }, pose]}
+      >
+        <View style={useCardStyles().card}>
+          <CardFace task={task} />
+        </View>
+        <AnimatedView style={[styles.shadow, shadow]} />
+      </AnimatedView>
     </AnimatedView>
   );
 }
 
 export const HeldCard = memo(function HeldCard({ width }: { width: number }) {
   const held = useDragState(
-    useShallow(({ drag }) => drag && { task: drag.task, origin: drag.origin, grip: drag.grip }),
+    useShallow(({ drag, primed }) =>
+      drag
+        ? { task: drag.task, origin: drag.origin, grip: drag.grip, isLifted: true }
+        : primed && { task: primed, ...PARKED },
+    ),
   );
   return held && <FloatingCard {...held} width={width} />;
 });

@@ -46,11 +46,11 @@ export function createKeySteering(machine: DragMachine, { explainSort, onPutDown
       return { ...target, index: clamp(target.index + down, 0, rows.count) };
     const level = gap.top - machine.lanes[gap.status].scrolling().offset;
     const index = slotNearest(rows, level + machine.lanes[status].scrolling().offset);
-    return { kind: "slot", status, index };
+    return { kind: "slot", status, index: Math.min(index, rows.count) };
   }
 
   function carry(drag: Drag, step: Step): void {
-    if (step.down !== 0 && machine.scene().isSorted) return explainSort();
+    if (step.down !== 0 && machine.scene().view.isSorted) return explainSort();
     const target = targetAfter(drag, step);
     machine.aim(target);
     machine.pager.goTo(target.status);

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { AnimatedView } from "@/components/ui/animated-view";
+import { EasingView } from "@/components/ui/easing-view";
 import type { Status } from "@/domain/schema";
 import { useDragState } from "@/screens/board/controls";
 import { DURATION, useEasing } from "@/styles/motion";
@@ -17,7 +17,7 @@ export function ListHead({ status }: { status: Status }) {
   return (
     <View collapsable={false} style={styles.head}>
       {drag && (
-        <AnimatedView
+        <EasingView
           testID="drop-gap"
           style={[
             styles.gap,

@@ -1,8 +1,9 @@
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
-import { byStatus, type Columns } from "@/domain/board";
+import { byStatus } from "@/domain/board";
 import { placeAmong, type Destination } from "@/domain/move";
 import type { Status, Task } from "@/domain/schema";
+import type { Showing } from "@/screens/board/showing";
 import { cardLeft, ROW_GAP, type Point, type StageLayout } from "./geometry";
 import type { LaneList } from "./lane-list";
 import { slotTop, withoutRow } from "./slots";
@@ -10,12 +11,8 @@ import { heldDrag, type Drag, type DragState, type Spot, type Target } from "./s
 import type { CardMotion } from "./use-card-motion";
 
 /** What is on screen. */
-export interface Scene {
+export interface Scene extends Showing {
   layout: StageLayout;
-  /** Changes with the filter, the sort and the search. */
-  view: unknown;
-  columns: Columns;
-  isSorted: boolean;
 }
 
 interface Parts {
@@ -32,14 +29,19 @@ export type DragMachine = ReturnType<typeof createDragMachine>;
  * their rows only slide, and the held card is drawn above them.
  */
 export function createDragMachine(firstScene: Scene, { lanes, motion, pager, move }: Parts) {
-  const store = createStore<DragState>(() => ({ drag: null, spare: byStatus(() => 0) }));
+  const store = createStore<DragState>(() => ({
+    drag: null,
+    primed: undefined,
+    spare: byStatus(() => 0),
+  }));
   const held = () => heldDrag(store.getState());
   let scene = firstScene;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** A column's rows without the held card. */
-  function otherRows({ from, size }: Drag, status: Status) {
-    const rows = lanes[status].rows();
+  function otherRows({ from, size, columns }: Drag, status: Status) {
+    // A list that is out of view may not have caught up with its cards yet.
+    const rows = { ...lanes[status].rows(), count: columns[status].length };
     return status === from.status ? withoutRow(rows, from.index, size) : rows;
   }
 
@@ -117,8 +119,6 @@ export function createDragMachine(firstScene: Scene, { lanes, motion, pager, mov
     setScene(next: Scene): void {
       const isSameGround =
         next.layout.width === scene.layout.width && shallow(next.columns, scene.columns);
-      if (next.view !== scene.view)
-        for (const lane of Object.values(lanes)) lane.scrollBy(-Infinity);
       scene = next;
       const drag = held();
       if (!drag || isSameGround) return;
@@ -128,7 +128,7 @@ export function createDragMachine(firstScene: Scene, { lanes, motion, pager, mov
 
     /** Lifts the card at a spot, by the point of the stage that a pointer holds or else by its middle. */
     lift(from: Spot, pointer?: Point): void {
-      const { columns, layout, isSorted } = scene;
+      const { columns, layout, view } = scene;
       const task = columns[from.status][from.index];
       if (!task) return;
       clearTimeout(restTimer);
@@ -140,7 +140,7 @@ export function createDragMachine(firstScene: Scene, { lanes, motion, pager, mov
       const grip = pointer
         ? { x: pointer.x - origin.x, y: pointer.y - origin.y }
         : { x: layout.cardWidth / 2, y: size / 2 };
-      const target: Target = isSorted
+      const target: Target = view.isSorted
         ? { kind: "column", status: from.status }
         : { kind: "slot", ...from };
       motion.lift({ followsPointer: pointer !== undefined });
@@ -157,7 +157,7 @@ export function createDragMachine(firstScene: Scene, { lanes, motion, pager, mov
       const { status } = target;
       const isSameColumn = status === from.status;
       if (target.kind !== "slot") {
-        if (isSameColumn && scene.isSorted) cancel();
+        if (isSameColumn && scene.view.isSorted) cancel();
         else letGo(drag, { intoGap: false });
         move(task, { status, place: "top" });
         return;

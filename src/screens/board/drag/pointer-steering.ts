@@ -4,10 +4,12 @@ import { createDwellTimer, pagesDue, scrollSpeed, watchEdges } from "./edges";
 import { clamp, laneAt, neighbourOf, ROW_GAP, tabAt, type Point } from "./geometry";
 import type { DragMachine } from "./machine";
 import { rowAt, slotFollowing, slotNearest } from "./slots";
-import type { Drag, Target } from "./state";
+import type { Drag, Spot, Target } from "./state";
 
 /** A finger that stays within this distance is holding still. */
 const STILL_DISTANCE = 8;
+/** Later than a tap ends or a scroll begins, and well before a hold lifts. */
+const PRIME_AFTER_MS = 150;
 const SIDE_ZONE = 32;
 const SCROLL_ZONE = 64;
 const TAB_OPENS_AFTER_MS = 600;
@@ -19,13 +21,21 @@ function laneUnder(machine: DragMachine, x: number): Status {
   return layout.isPaged ? machine.pager.current() : laneAt(layout, x);
 }
 
+function spotAt(machine: DragMachine, point: Point): Spot | null {
+  const status = laneUnder(machine, point.x);
+  const lane = machine.lanes[status];
+  const y = point.y - machine.scene().layout.headerHeight;
+  const index = y < 0 ? null : rowAt(lane.rows(), y + lane.scrolling().offset);
+  return index === null ? null : { status, index };
+}
+
 function targetAt(machine: DragMachine, drag: Drag, pointer: Point): Target {
-  const { layout, isSorted } = machine.scene();
+  const { layout, view } = machine.scene();
   const status = laneUnder(machine, pointer.x);
   const tab = tabAt(layout, pointer);
   // Reaching for the top of a column often overshoots onto its own tab.
   if (tab && !(tab === status && tab === drag.from.status)) return { kind: "tab", status: tab };
-  if (isSorted) return { kind: "column", status };
+  if (view.isSorted) return { kind: "column", status };
 
   const rows = machine.otherRows(drag, status);
   const { offset } = machine.lanes[status].scrolling();
@@ -70,6 +80,7 @@ export type PointerSteering = ReturnType<typeof createPointerSteering>;
 /** Steers a drag with a finger or a mouse. */
 export function createPointerSteering(machine: DragMachine, openMenu: (task: Task) => void) {
   let press: { start: Point; pointer: Point; hasMoved: boolean } | null = null;
+  let primeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function aim(): void {
     const drag = machine.held();
@@ -80,14 +91,22 @@ export function createPointerSteering(machine: DragMachine, openMenu: (task: Tas
   }
 
   return {
-    press(start: Point, hasMoved: boolean): void {
-      const status = laneUnder(machine, start.x);
-      const lane = machine.lanes[status];
-      const y = start.y - machine.scene().layout.headerHeight;
-      const index = y < 0 ? null : rowAt(lane.rows(), y + lane.scrolling().offset);
-      if (index === null || machine.held()) return;
+    /** A pointer went down at a point, or with null, is done. */
+    noteTouch(point: Point | null): void {
+      const prime = (spot: Spot | null) => {
+        const primed = spot ? machine.scene().columns[spot.status][spot.index] : undefined;
+        machine.store.setState({ primed });
+      };
+      clearTimeout(primeTimer);
+      if (point) primeTimer = setTimeout(() => prime(spotAt(machine, point)), PRIME_AFTER_MS);
+      else prime(null);
+    },
 
-      machine.lift({ status, index }, start);
+    press(start: Point, hasMoved: boolean): void {
+      const spot = spotAt(machine, start);
+      if (!spot || machine.held()) return;
+
+      machine.lift(spot, start);
       haptics.tap();
       const own = { start, pointer: start, hasMoved };
       press = own;

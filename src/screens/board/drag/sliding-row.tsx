@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { AnimatedView } from "@/components/ui/animated-view";
+import { EasingView } from "@/components/ui/easing-view";
 import type { Task } from "@/domain/schema";
 import { useDragState } from "@/screens/board/controls";
 import { DURATION, useEasing } from "@/styles/motion";
@@ -33,10 +33,10 @@ export function SlidingRow({ task: { id, status }, index, children }: Props) {
   const slide = useSlide(`${id} ${index}`, shift === "hidden" ? 0 : shift);
   const easing = useEasing("transform", DURATION.slide);
   return (
-    <AnimatedView
+    <EasingView
       style={{ paddingTop: ROW_GAP, opacity: shift === "hidden" ? 0 : 1, ...slide, ...easing }}
     >
       {children}
-    </AnimatedView>
+    </EasingView>
   );
 }

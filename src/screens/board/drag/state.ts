@@ -28,6 +28,8 @@ export interface Drag {
 
 export interface DragState {
   drag: Drag | null;
+  /** The card under a finger that is still holding. It is drawn unseen, so that it lifts at once. */
+  primed: Task | undefined;
   /** Extra room under each list: for a gap at its end, and so that a card leaving cannot scroll it. */
   spare: Record<Status, number>;
 }

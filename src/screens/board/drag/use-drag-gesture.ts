@@ -14,12 +14,13 @@ const MOUSE = PointerType.MOUSE;
  * The gesture belongs to the stage, not to a card, so it outlives the card's row. The card follows
  * the pointer on the UI thread, and only the question of where it would land goes to JavaScript.
  */
-export function useDragGesture({ press, move, release }: PointerSteering, { values }: CardMotion) {
+export function useDragGesture(steering: PointerSteering, { values }: CardMotion) {
   const start = useSharedValue<Point>({ x: 0, y: 0 });
   const isMouse = useSharedValue(false);
   const firstFinger = useSharedValue<number | undefined>(undefined);
 
   return useMemo(() => {
+    const { noteTouch, press, move, release } = steering;
     const follow = ({ x, y }: Point) => {
       "worklet";
       if (values.isFollowing.get()) {
@@ -32,6 +33,8 @@ export function useDragGesture({ press, move, release }: PointerSteering, { valu
     const finger = Gesture.Pan()
       .withTestId("hold")
       .activateAfterLongPress(HOLD_MS)
+      .onBegin(({ x, y }) => scheduleOnRN(noteTouch, { x, y }))
+      .onFinalize(() => scheduleOnRN(noteTouch, null))
       .onStart(({ x, y }) => {
         if (isMouse.get()) return;
         start.set({ x, y });
@@ -77,5 +80,5 @@ export function useDragGesture({ press, move, release }: PointerSteering, { valu
       });
 
     return Gesture.Simultaneous(finger, mouse);
-  }, [press, move, release, values, start, isMouse, firstFinger]);
+  }, [steering, values, start, isMouse, firstFinger]);
 }

@@ -1,71 +1,16 @@
 import Check from "lucide-react-native/icons/check";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import X from "lucide-react-native/icons/x";
 import { memo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, type LayoutRectangle } from "react-native";
-import { PRIORITY_ICONS } from "@/components/task-icons";
-import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { ColorDot } from "@/components/ui/color-dot";
-import { Group } from "@/components/ui/group";
 import { Icon } from "@/components/ui/icon";
-import { Row } from "@/components/ui/row";
-import { SheetPage } from "@/components/ui/sheet/page";
-import { Sheet } from "@/components/ui/sheet/sheet";
-import { PRIORITY_LABELS } from "@/domain/labels";
-import { PRIORITIES_HIGHEST_FIRST, type BoardFilter, type Priority } from "@/domain/schema";
+import type { TaskType } from "@/domain/schema";
 import { toggled } from "@/domain/view";
-import { clearFilters } from "@/screens/board/showing";
-import { useActions, useBoard } from "@/stores/board-context";
+import { clearFilters, useShowing } from "@/screens/board/showing";
+import { useActions, useBoard, useOpenBoard } from "@/stores/board-context";
 import { SPACE } from "@/styles/tokens";
-
-function priorityChipLabel([first, ...rest]: Priority[]): string {
-  if (!first) return "Priority";
-  return `Priority: ${rest.length === 0 ? PRIORITY_LABELS[first] : rest.length + 1}`;
-}
-
-function PriorityChip({
-  chosen,
-  onToggle,
-}: {
-  chosen: Priority[];
-  onToggle: (priority: Priority) => void;
-}) {
-  const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
-  return (
-    <>
-      <Chip
-        role="button"
-        label={priorityChipLabel(chosen)}
-        isChosen={chosen.length > 0}
-        trailing={<Icon glyph={ChevronDown} tone="ink" size={16} />}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet onDismiss={close}>
-        {isOpen && (
-          <SheetPage
-            title="Filter by priority"
-            footer={<Button kind="primary" label="Done" testID="confirm" onPress={close} />}
-          >
-            <Group>
-              {PRIORITIES_HIGHEST_FIRST.map((priority) => (
-                <Row
-                  key={priority}
-                  role="checkbox"
-                  label={PRIORITY_LABELS[priority]}
-                  leading={<Icon {...PRIORITY_ICONS[priority]} />}
-                  isChosen={chosen.includes(priority)}
-                  onPress={() => onToggle(priority)}
-                />
-              ))}
-            </Group>
-          </SheetPage>
-        )}
-      </Sheet>
-    </>
-  );
-}
+import { PriorityChip } from "./priority-chip";
 
 /** Scrolls one chip into view, once both it and the row have been measured. */
 function useScrollToChip() {
@@ -81,21 +26,38 @@ function useScrollToChip() {
   return [row, learn] as const;
 }
 
-export const FilterChips = memo(function FilterChips({
-  isFiltered,
-  isFolded,
-}: {
-  isFiltered: boolean;
-  isFolded: boolean;
-}) {
+interface TypeChipProps {
+  type: TaskType;
+  onPlaced?: (chip: LayoutRectangle) => void;
+}
+
+const TypeChip = memo(function TypeChip({ type: { id, name, color }, onPlaced }: TypeChipProps) {
+  const actions = useActions();
+  const isChosen = useBoard(({ settings }) => settings.boardFilter.typeIds.includes(id));
+  return (
+    <Chip
+      role="checkbox"
+      label={name}
+      isChosen={isChosen}
+      leading={
+        isChosen ? <Icon glyph={Check} tone="brand" size={14} /> : <ColorDot color={color} />
+      }
+      onLayout={onPlaced && ((event) => onPlaced(event.nativeEvent.layout))}
+      onPress={() =>
+        void actions.changeFilter(({ typeIds }) => ({ typeIds: toggled(typeIds, id) }))
+      }
+    />
+  );
+});
+
+export const FilterChips = memo(function FilterChips({ isFolded }: { isFolded: boolean }) {
   const actions = useActions();
   const types = useBoard((board) => board.types);
-  const filter = useBoard((board) => board.settings.boardFilter);
-  const change = (changes: Partial<BoardFilter>) =>
-    void actions.changeSettings({ boardFilter: { ...filter, ...changes } });
+  const isFiltered = useShowing(({ view }) => view.isFiltered);
 
   const [row, learn] = useScrollToChip();
-  const [chosenAtLaunch] = useState(types.find((type) => filter.typeIds.includes(type.id))?.id);
+  const { typeIds } = useOpenBoard().store.state.getState().board.settings.boardFilter;
+  const [chosenAtLaunch] = useState(types.find((type) => typeIds.includes(type.id))?.id);
 
   return (
     <ScrollView
@@ -118,30 +80,14 @@ export const FilterChips = memo(function FilterChips({
           onPress={() => clearFilters(actions)}
         />
       )}
-      <PriorityChip
-        chosen={filter.priorities}
-        onToggle={(priority) => change({ priorities: toggled(filter.priorities, priority) })}
-      />
-      {types.map(({ id, name, color }) => {
-        const isChosen = filter.typeIds.includes(id);
-        return (
-          <Chip
-            key={id}
-            role="checkbox"
-            label={name}
-            isChosen={isChosen}
-            leading={
-              isChosen ? <Icon glyph={Check} tone="brand" size={14} /> : <ColorDot color={color} />
-            }
-            onLayout={
-              id === chosenAtLaunch
-                ? (event) => learn({ chip: event.nativeEvent.layout })
-                : undefined
-            }
-            onPress={() => change({ typeIds: toggled(filter.typeIds, id) })}
-          />
-        );
-      })}
+      <PriorityChip />
+      {types.map((type) => (
+        <TypeChip
+          key={type.id}
+          type={type}
+          onPlaced={type.id === chosenAtLaunch ? (chip) => learn({ chip }) : undefined}
+        />
+      ))}
     </ScrollView>
   );
 });

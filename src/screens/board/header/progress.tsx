@@ -3,20 +3,17 @@ import { ShareBar } from "@/components/ui/share-bar";
 import { Text } from "@/components/ui/text";
 import { percentOf, shareOf } from "@/domain/statistics";
 import { countOf, formatCount } from "@/domain/text";
+import { useShowing } from "@/screens/board/showing";
 import { SPACE } from "@/styles/tokens";
 
-interface Props {
-  completed: number;
-  total: number;
-  isFiltered: boolean;
-  /** Folded into the top bar. */
-  isCompact: boolean;
-}
-
-export function Progress({ completed, total, isFiltered, isCompact }: Props) {
-  const size = isCompact ? "caption" : "body";
+/** On a short screen it is folded into the top bar. */
+export function Progress({ isFolded }: { isFolded: boolean }) {
+  const completed = useShowing(({ columns }) => columns.completed.length);
+  const total = useShowing((showing) => showing.total);
+  const isFiltered = useShowing(({ view }) => view.isFiltered);
+  const size = isFolded ? "caption" : "body";
   return (
-    <View testID="board-progress" accessible style={isCompact ? styles.compact : styles.full}>
+    <View testID="board-progress" accessible style={isFolded ? styles.folded : styles.full}>
       <View style={styles.line}>
         <Text size={size}>
           <Text size={size} weight="semibold">
@@ -30,20 +27,20 @@ export function Progress({ completed, total, isFiltered, isCompact }: Props) {
             </Text>
           )}
         </Text>
-        {total > 0 && !isCompact && (
+        {total > 0 && !isFolded && (
           <Text size="caption" tone="soft">
             {formatCount(completed)} of {countOf(total, "task")}
           </Text>
         )}
       </View>
-      <ShareBar share={shareOf(completed, total)} thickness={isCompact ? 4 : 6} />
+      <ShareBar share={shareOf(completed, total)} thickness={isFolded ? 4 : 6} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   full: { gap: SPACE.xs, paddingHorizontal: SPACE.lg },
-  compact: { gap: SPACE.xxs, maxWidth: "30%" },
+  folded: { gap: SPACE.xxs, maxWidth: "30%" },
   line: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,0 +1,2 @@
+/** A browser runs transitions by itself. */
+export { View as EasingView } from "react-native";

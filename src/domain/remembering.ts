@@ -1,0 +1,9 @@
+/** Computes once for each task or column, which is sound because none is ever mutated. */
+export function remembering<Input extends object, Result>(compute: (input: Input) => Result) {
+  const known = new WeakMap<Input, Result>();
+  return (input: Input): Result => {
+    let result = known.get(input);
+    if (result === undefined) known.set(input, (result = compute(input)));
+    return result;
+  };
+}
