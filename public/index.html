@@ -53,6 +53,7 @@
       .tappable:focus-visible {
         box-shadow: inset 0 0 0 4px var(--colors-card);
       }
+      #sheet-heading:focus-visible,
       input:focus-visible,
       textarea:focus-visible {
         outline: none;

@@ -7,7 +7,7 @@ const cli = createRequire(import.meta.url).resolve("expo/bin/cli");
 export function runExpo(args, options = {}) {
   execFileSync(process.execPath, [cli, ...args], {
     stdio: "inherit",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", NODE_ENV: "production" },
     ...options,
   });
 }

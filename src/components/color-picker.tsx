@@ -42,7 +42,7 @@ export function ColorPicker({ value, onChange, onClear }: Props) {
   ]);
   return (
     <Section label="Color">
-      <View role="radiogroup" aria-label="Color" style={styles.grid}>
+      <View collapsable={false} role="radiogroup" aria-label="Color" style={styles.grid}>
         {onClear && (
           <Swatch label="No color" isChosen={value === null} onPress={onClear}>
             <Icon glyph={Ban} />

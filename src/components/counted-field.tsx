@@ -4,12 +4,8 @@ import { TextField, type TextFieldProps } from "./ui/text-field";
 const COUNTER_THRESHOLD = 0.8;
 
 /** A text field that counts near its limit. It never cuts what was typed or pasted. */
-export function CountedField({
-  text,
-  limit,
-  ...field
-}: TextFieldProps & { text: string; limit: number }) {
-  const length = textLength(text.trim());
+export function CountedField({ limit, ...field }: TextFieldProps & { limit: number }) {
+  const length = textLength(field.value.trim());
   const counter =
     length >= limit * COUNTER_THRESHOLD
       ? `${formatCount(length)} / ${formatCount(limit)}`

@@ -14,7 +14,8 @@ interface Props {
 
 /** The typed confirmation before everything is deleted. */
 export function ErasePage({ onErase, ...page }: Props) {
-  const [isTyped, setIsTyped] = useState(false);
+  const [word, setWord] = useState("");
+  const isTyped = word.trim().toUpperCase() === WORD_TO_TYPE;
   const { running, run } = useJob<"erase">();
   const erase = () => isTyped && void run("erase", onErase);
   return (
@@ -32,7 +33,8 @@ export function ErasePage({ onErase, ...page }: Props) {
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
-        onChangeText={(text) => setIsTyped(text.trim().toUpperCase() === WORD_TO_TYPE)}
+        value={word}
+        onChangeText={setWord}
         onSubmitEditing={erase}
       />
     </ConfirmPage>

@@ -7,6 +7,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useViewport } from "@/hooks/use-viewport";
 import { rememberFocus } from "@/platform/assistive";
 import { plainStyles } from "@/styles/plain-styles";
 import { COVERED_STYLE } from "@/styles/stacking";
@@ -72,6 +73,7 @@ interface TitleBarProps {
 }
 
 export function TitleBar({ title, isCentered = false, leading, action }: TitleBarProps) {
+  const { hasLargeText } = useViewport();
   const styles = useStyles();
   return (
     <View style={styles.titleBar}>
@@ -79,7 +81,7 @@ export function TitleBar({ title, isCentered = false, leading, action }: TitleBa
       <Text
         role="heading"
         aria-level={1}
-        size="title"
+        size={action && hasLargeText ? "body" : "title"}
         weight="semibold"
         align={isCentered ? "center" : "left"}
         grow

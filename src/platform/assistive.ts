@@ -17,7 +17,7 @@ export function moveFocusTo(view: View): void {
   AccessibilityInfo.sendAccessibilityEvent(view, "focus");
 }
 
-/** Takes a control out of the Tab order where arrow keys reach it instead. */
+/** Lets a view take focus from arrow keys or an opening sheet, but not from Tab. */
 export const SKIPPED_BY_TAB: Pick<ViewProps, "tabIndex"> = {};
 
 /** Returns a function that puts focus, if it gets lost, back where it is now. A phone does that by itself. */

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { fileTypeOf } from "./file-types";
 import type { Files } from "./services";
 
@@ -26,8 +27,10 @@ export const files: Files = {
   shareFile: (path) => shareAsync(path, fileTypeOf(path)),
 
   async pickFile() {
+    // iOS hands over a copy already, and a second one would leave the first behind.
+    const copyToCacheDirectory = Platform.OS !== "ios";
     // Android greys out .json files when asked for application/json.
-    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory });
     if (!assets?.[0]) return null;
     const copy = new File(assets[0].uri);
     return { size: copy.size, readBytes: () => copy.bytes(), release: () => copy.delete() };

@@ -89,9 +89,11 @@ test("a sheet holds focus and gives it back", async ({ app }) => {
   await app.open(board);
   await app.button("Priority").focus();
   await press(app, "Enter");
+  await expect(app.page.locator(":focus")).toHaveText("Filter by priority");
+  await press(app, "Tab");
   await expect(app.checkbox("Critical")).toBeFocused();
   await expect(app.checkbox("Critical")).toHaveCSS("outline-style", "solid");
-  await press(app, `${"Tab ".repeat(8)}Space`);
+  await press(app, `${"Tab ".repeat(9)}Space`);
   await expect(app.checkbox("Maximum")).toBeChecked();
   await press(app, "Escape");
   await expect(app.button("Priority: Maximum")).toBeFocused();

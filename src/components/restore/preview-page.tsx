@@ -69,7 +69,12 @@ export function PreviewPage(props: Props) {
       confirm={{ kind: "primary", label: "Restore", isBusy, disabled, onPress: onRestore }}
       onCancel={onCancel}
     >
-      <View role="radiogroup" aria-label="How to restore" style={styles.options}>
+      <View
+        collapsable={false}
+        role="radiogroup"
+        aria-label="How to restore"
+        style={styles.options}
+      >
         <Option method="Merge" summary={describeMerge(plan)} chosen={chosen} onChoose={onChoose}>
           {plan.changes.length > 0 && !plan.refusal && (
             <View style={styles.link}>

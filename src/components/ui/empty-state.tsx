@@ -4,23 +4,39 @@ import { SPACE } from "@/styles/tokens";
 import { Button, type ButtonProps } from "./button";
 import { Text } from "./text";
 
-export function EmptyState({ message, action }: { message: string; action?: ButtonProps }) {
+interface Props {
+  message: string;
+  action: ButtonProps;
+  /** Leaves what is around the words in view. */
+  isOverlay?: boolean;
+}
+
+export function EmptyState({ message, action, isOverlay = false }: Props) {
   return (
-    <View pointerEvents="box-none" style={styles.empty}>
-      <Text size="lead" tone="soft" align="center">
-        {message}
-      </Text>
-      {action && <Button kind="link" {...action} />}
+    <View pointerEvents="box-none" style={[styles.empty, !isOverlay && styles.ground]}>
+      <View pointerEvents="box-none" style={styles.plate}>
+        <Text size="lead" tone="soft" align="center">
+          {message}
+        </Text>
+        <Button kind="link" {...action} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   empty: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACE.xxs,
-    paddingHorizontal: SPACE.xl,
   },
-});
+  ground: { backgroundColor: theme.colors.lane },
+  // Keeps the words clear of the gaps between a tablet's columns.
+  plate: {
+    alignItems: "center",
+    gap: SPACE.xxs,
+    paddingTop: SPACE.md,
+    paddingHorizontal: SPACE.xl,
+    backgroundColor: theme.colors.lane,
+  },
+}));

@@ -1,8 +1,11 @@
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useViewport } from "@/hooks/use-viewport";
 import { SPACE } from "@/styles/tokens";
 import { Icon } from "./icon";
 import { Spinner } from "./spinner";
@@ -24,12 +27,15 @@ interface Props {
 
 export function Row(props: Props) {
   const { label, onPress, leading, role = "button", hint, value, isChosen, isBusy, opens } = props;
+  const { hasLargeText } = useViewport();
+  const valueText = value !== undefined && <Text tone="soft">{value}</Text>;
   return (
     <Tappable
       role={role}
       {...(role === "button"
         ? { "aria-current": isChosen, accessibilityState: { selected: isChosen } }
         : { "aria-checked": isChosen })}
+      aria-label={[label, hint, value].filter(Boolean).join(" ")}
       aria-busy={isBusy}
       onPress={onPress}
       style={styles.row}
@@ -42,9 +48,14 @@ export function Row(props: Props) {
             {hint}
           </Text>
         )}
+        {hasLargeText && valueText}
       </View>
-      {value !== undefined && <Text tone="soft">{value}</Text>}
-      {isChosen && <Icon glyph={Check} tone="brand" size={18} />}
+      {!hasLargeText && valueText}
+      {role === "checkbox" ? (
+        <Icon glyph={isChosen ? SquareCheck : Square} tone={isChosen ? "brand" : "edge"} />
+      ) : (
+        isChosen && <Icon glyph={Check} tone="brand" size={18} />
+      )}
       {isBusy ? <Spinner /> : opens && <Icon glyph={ChevronRight} size={16} />}
     </Tappable>
   );

@@ -9,8 +9,9 @@ import { Alert } from "./alert";
 import { Section } from "./section";
 import { Text } from "./text";
 
-/** The input keeps its own text: feeding it back on each key makes a phone's cursor jump. */
-interface InputProps extends Omit<TextInputProps, "value"> {
+interface InputProps extends Omit<TextInputProps, "defaultValue"> {
+  /** Required: a phone puts an uncontrolled input back to its first text when the theme changes. */
+  value: string;
   label: string;
   error?: string;
   ref?: Ref<TextInput>;

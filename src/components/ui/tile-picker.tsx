@@ -41,7 +41,7 @@ export function TilePicker<Value>(props: Props<Value>) {
 
   return (
     <Section label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.grid}>
+      <View collapsable={false} role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => (
           <Tappable
             key={labelOf(option)}

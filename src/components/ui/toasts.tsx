@@ -1,14 +1,16 @@
 import X from "lucide-react-native/icons/x";
 import { memo, useDeferredValue } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { dismissToast, useToasts, type Toast } from "@/stores/toasts";
+import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
 import { IconButton } from "./icon-button";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
 
 const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }) {
+  const styles = useStyles();
   const { message, action } = toast;
   const dismiss = () => dismissToast(toast);
   return (
@@ -22,7 +24,7 @@ const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }) {
         {action && (
           <Tappable
             role="button"
-            style={styles.action}
+            style={ACTION}
             onPress={() => {
               dismiss();
               action.run();
@@ -39,19 +41,21 @@ const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }) {
   );
 });
 
-/** The toasts of a screen, kept clear of whatever sits at its bottom and right. */
+/** The toasts of a screen, kept clear of the keyboard and of whatever sits at its bottom and right. */
 export function ScreenToasts({ bottom, right }: { bottom: number; right: number }) {
   // The change that a notice tells of is drawn first.
   const notice = useDeferredValue(useToasts((toasts) => toasts.notice));
   const problem = useToasts((toasts) => (toasts.openSheets > 0 ? null : toasts.problem));
+  if (!notice && !problem) return null;
   return (
-    <View
+    <KeyboardStickyView
       pointerEvents="box-none"
-      style={[styles.stack, { bottom: bottom + SPACE.lg, right: right + SPACE.md }]}
+      offset={{ opened: bottom }}
+      style={[STACK, { bottom: bottom + SPACE.lg, right: right + SPACE.md }]}
     >
       {problem && <ToastBar toast={problem} />}
       {notice && <ToastBar toast={notice} />}
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -59,24 +63,31 @@ export function SheetToasts({ top }: { top: number }) {
   const problem = useToasts((toasts) => toasts.problem);
   return (
     problem && (
-      <View
-        pointerEvents="box-none"
-        style={[styles.stack, { top: top + SPACE.sm, right: SPACE.md }]}
-      >
+      <View pointerEvents="box-none" style={[STACK, { top: top + SPACE.sm, right: SPACE.md }]}>
         <ToastBar toast={problem} />
       </View>
     )
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  stack: {
-    position: "absolute",
-    left: SPACE.md,
-    alignItems: "center",
-    gap: SPACE.sm,
-    paddingBottom: SPACE.xxs,
-  },
+const STACK = {
+  position: "absolute",
+  left: SPACE.md,
+  alignItems: "center",
+  gap: SPACE.sm,
+  paddingBottom: SPACE.xxs,
+} as const;
+
+const ACTION = {
+  minHeight: TOUCH_TARGET,
+  minWidth: TOUCH_TARGET,
+  maxWidth: "100%",
+  alignItems: "center",
+  justifyContent: "center",
+  borderRadius: RADIUS.badge,
+} as const;
+
+const useStyles = plainStyles((colors) => ({
   bar: {
     width: "100%",
     maxWidth: 480,
@@ -85,7 +96,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 2,
     paddingLeft: SPACE.lg,
     borderRadius: RADIUS.control,
-    backgroundColor: theme.colors.toast,
+    backgroundColor: colors.toast,
   },
   content: {
     flex: 1,
@@ -95,12 +106,4 @@ const styles = StyleSheet.create((theme) => ({
     columnGap: SPACE.sm,
   },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm },
-  action: {
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    maxWidth: "100%",
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.badge,
-  },
 }));

@@ -36,10 +36,10 @@ function parse(text: string): unknown {
   if (text === "") throw new InvalidData("It is empty");
   try {
     return JSON.parse(text);
-  } catch {
-    throw new InvalidData(
-      text.startsWith("{") ? "Its JSON is cut short or damaged" : "It is not JSON",
-    );
+  } catch (error) {
+    if (!text.startsWith("{")) throw new InvalidData("It is not JSON");
+    const detail = text.endsWith("}") && error instanceof Error ? `: ${error.message}` : "";
+    throw new InvalidData(`Its JSON is cut short or damaged${detail}`);
   }
 }
 

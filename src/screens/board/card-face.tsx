@@ -60,7 +60,12 @@ export const CardFace = memo(function CardFace({ task }: { task: Task }) {
       >
         {task.title}
       </Text>
-      <View role="img" aria-label={spokenFacts(task, type.name, today)} style={styles.marks}>
+      <View
+        collapsable={false}
+        role="img"
+        aria-label={spokenFacts(task, type.name, today)}
+        style={styles.marks}
+      >
         <TypeBadge name={type.name} color={type.color} />
         <PriorityMark priority={task.priority} isQuiet={isCompleted} isIconOnly={isNarrow} />
         <ComplexityDots count={task.complexity} hasPill />

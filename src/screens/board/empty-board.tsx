@@ -16,11 +16,13 @@ export function EmptyBoard({ top }: { top: number }) {
         <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, { top }]}>
           {isFiltered ? (
             <EmptyState
+              isOverlay
               message="No tasks match"
               action={{ label: "Clear filters", onPress: () => clearFilters(actions) }}
             />
           ) : (
             <EmptyState
+              isOverlay
               message="No tasks yet — tap + to add your first."
               action={{ label: "Restore a backup", ...restore.trigger }}
             />

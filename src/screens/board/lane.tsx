@@ -55,7 +55,11 @@ export const Lane = memo(function Lane({ status, layout, onHeaderLayout }: Props
   const tasks = useLaneTasks(status, isPaged);
 
   return (
-    <View aria-hidden={isAway} style={[!isPaged && styles.framed, { width: laneWidth }]}>
+    <View
+      collapsable={false}
+      aria-hidden={isAway}
+      style={[!isPaged && styles.framed, { width: laneWidth }]}
+    >
       {!isPaged && <LaneHeader status={status} onLayout={onHeaderLayout} />}
       <View
         testID={`column-${status}`}

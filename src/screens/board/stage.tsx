@@ -44,8 +44,8 @@ export const Stage = memo(function Stage() {
   const controls = useNewControls(layout);
   const { machine, pager, pointer } = controls;
 
-  const swipe = useSwipeGesture(pager, layout);
-  const drag = useDragGesture(pointer, machine.motion);
+  const swipe = useSwipeGesture(pager, layout, machine.motion.values.isFollowing);
+  const drag = useDragGesture(pointer, machine.motion, layout.headerHeight);
   const gesture = useMemo(() => Gesture.Race(drag, swipe), [drag, swipe]);
   const stage = useRef<View>(null);
   useEffect(

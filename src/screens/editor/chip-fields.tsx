@@ -34,7 +34,7 @@ export function TypeField({ value, onChange }: FieldProps<string>) {
   );
   return (
     <Section label="Type" aside={manage}>
-      <View role="radiogroup" aria-label="Type" style={styles.chips}>
+      <View collapsable={false} role="radiogroup" aria-label="Type" style={styles.chips}>
         {types.map(({ id, name, color }) => (
           <Chip
             key={id}
@@ -59,7 +59,7 @@ export function DueDateField({ value, onChange }: FieldProps<string | null>) {
 
   return (
     <Section label="Due date">
-      <View role="radiogroup" aria-label="Due date" style={styles.chips}>
+      <View collapsable={false} role="radiogroup" aria-label="Due date" style={styles.chips}>
         {shortcuts.map((day) => (
           <Chip
             key={day}

@@ -79,8 +79,7 @@ export function TaskForm({ initial, isNew, onSave }: Props) {
           ref={titleInput}
           label="Title"
           placeholder="What needs doing?"
-          defaultValue={initial.title}
-          text={title}
+          value={title}
           limit={MAX_TITLE_LENGTH}
           error={hasTried || title.trim() !== "" ? errors.title : undefined}
           onChangeText={(text) => change({ title: text })}
@@ -94,8 +93,7 @@ export function TaskForm({ initial, isNew, onSave }: Props) {
           label="Description"
           placeholder="Add details"
           multiline
-          defaultValue={initial.description}
-          text={description}
+          value={description}
           limit={MAX_DESCRIPTION_LENGTH}
           error={errors.description}
           onChangeText={(text) => change({ description: text })}

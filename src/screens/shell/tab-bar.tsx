@@ -20,7 +20,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { isShort } = useViewport();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" aria-label="Screens" style={styles.tabs}>
+      <View collapsable={false} role="tablist" aria-label="Screens" style={styles.tabs}>
         {TABS.map(({ route, label, glyph }) => {
           const isOpen = state.routes[state.index]?.name === route;
           const tone = isOpen ? "brand" : "soft";

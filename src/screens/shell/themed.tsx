@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -36,9 +37,11 @@ export function Themed({ choice, children }: { choice: ThemeChoice; children: Re
   }, [choice]);
   useEffect(() => paintWindow(THEMES[scheme].colors.canvas), [scheme]);
 
+  const barContent = scheme === "dark" ? "light" : "dark";
   return (
     <SchemeContext value={scheme}>
-      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <StatusBar style={barContent} />
+      <NavigationBar style={barContent} />
       {isApplied && <NavigatorTheme>{children}</NavigatorTheme>}
     </SchemeContext>
   );

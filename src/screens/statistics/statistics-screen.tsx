@@ -53,7 +53,7 @@ const Report = memo(function Report({ columns, types }: Pick<Board, "columns" | 
         <Figure
           label="Complexity points"
           value={formatCount(points.completed)}
-          suffix={`of ${formatCount(points.total)}`}
+          suffix={`of\u00A0${formatCount(points.total)}`}
           share={shareOf(points.completed, points.total)}
           caption={`${formatCount(points.completed)} completed · ${formatCount(points.open)} open`}
         />

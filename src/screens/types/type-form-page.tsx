@@ -49,8 +49,7 @@ export function TypeFormPage({ types, type, onDelete, onClose }: Props) {
     >
       <CountedField
         label="Name"
-        defaultValue={type?.name}
-        text={name}
+        value={name}
         limit={MAX_TYPE_NAME_LENGTH}
         error={hasTried || name.trim() !== "" ? error : undefined}
         onChangeText={setName}

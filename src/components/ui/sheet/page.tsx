@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { Button, ButtonPair, type ButtonProps } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { SKIPPED_BY_TAB } from "@/platform/assistive";
 import { SPACE } from "@/styles/tokens";
 
 export const SHEET_TITLE_ID = "sheet-title";
@@ -31,7 +32,7 @@ export function SheetPage({ title, message, children, footer }: PageProps) {
         style={styles.scroller}
         contentContainerStyle={styles.block}
       >
-        <View style={styles.heading}>
+        <View id="sheet-heading" {...SKIPPED_BY_TAB} style={styles.heading}>
           <Text
             id={SHEET_TITLE_ID}
             role="heading"

@@ -57,7 +57,12 @@ export function Sheet({ children, onDismiss, onGone, anchor }: Props) {
       onRequestClose={onDismiss}
     >
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          collapsable={false}
+          onAccessibilityEscape={onDismiss}
+          style={styles.fill}
+        >
           {isWide ? (
             <DialogFrame anchor={anchor} onDismiss={onDismiss}>
               {page}

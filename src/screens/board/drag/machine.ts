@@ -62,6 +62,7 @@ export function createDragMachine(firstScene: Scene, { lanes, motion, pager, mov
 
   function rest(): void {
     clearTimeout(restTimer);
+    motion.values.isFollowing.set(false);
     const spare = byStatus((status) => {
       const { offset, maxOffset } = lanes[status].scrolling();
       const unused = Math.max(0, maxOffset - offset);

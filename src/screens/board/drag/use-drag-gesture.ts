@@ -7,6 +7,8 @@ import type { PointerSteering } from "./pointer-steering";
 import type { CardMotion } from "./use-card-motion";
 
 const HOLD_MS = 300;
+/** A hold fails sooner than this. By default the two are equal, and a scroll can win the tie. */
+const BEYOND_ANY_HOLD = 30;
 const MOUSE_SLOP = 6;
 const MOUSE = PointerType.MOUSE;
 
@@ -14,7 +16,11 @@ const MOUSE = PointerType.MOUSE;
  * The gesture belongs to the stage, not to a card, so it outlives the card's row. The card follows
  * the pointer on the UI thread, and only the question of where it would land goes to JavaScript.
  */
-export function useDragGesture(steering: PointerSteering, { values }: CardMotion) {
+export function useDragGesture(
+  steering: PointerSteering,
+  { values }: CardMotion,
+  headerHeight: number,
+) {
   const start = useSharedValue<Point>({ x: 0, y: 0 });
   const isMouse = useSharedValue(false);
   const firstFinger = useSharedValue<number | undefined>(undefined);
@@ -33,6 +39,9 @@ export function useDragGesture(steering: PointerSteering, { values }: CardMotion
     const finger = Gesture.Pan()
       .withTestId("hold")
       .activateAfterLongPress(HOLD_MS)
+      .minDistance(BEYOND_ANY_HOLD)
+      // A slow press on a column's tab stays a press.
+      .hitSlop({ top: -headerHeight })
       .onBegin(({ x, y }) => scheduleOnRN(noteTouch, { x, y }))
       .onFinalize(() => scheduleOnRN(noteTouch, null))
       .onStart(({ x, y }) => {
@@ -54,9 +63,11 @@ export function useDragGesture(steering: PointerSteering, { values }: CardMotion
         const first = allTouches.find((touch) => touch.id === firstFinger.get());
         if (first && allTouches.length > 1) follow(first);
       })
-      .onTouchesUp(({ changedTouches }) => {
+      .onTouchesUp(({ changedTouches }, gesture) => {
         if (changedTouches.some((touch) => touch.id === firstFinger.get()))
           scheduleOnRN(release, false);
+        // Android does not end a pan when a mouse's button comes up.
+        if (isMouse.get()) gesture.fail();
       });
 
     const mouse = Gesture.Pan()
@@ -75,10 +86,11 @@ export function useDragGesture(steering: PointerSteering, { values }: CardMotion
         follow({ x, y });
       })
       .onUpdate(follow)
+      .onTouchesUp((_, gesture) => gesture.end())
       .onEnd((_, wasReleased) => {
         scheduleOnRN(release, !wasReleased);
       });
 
     return Gesture.Simultaneous(finger, mouse);
-  }, [steering, values, start, isMouse, firstFinger]);
+  }, [steering, headerHeight, values, start, isMouse, firstFinger]);
 }

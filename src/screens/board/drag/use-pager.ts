@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import { clamp, useSharedValue } from "react-native-reanimated";
+import { clamp, useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { createStore } from "zustand/vanilla";
 import { STATUSES, type Status } from "@/domain/schema";
@@ -38,7 +38,11 @@ export function usePager() {
 }
 
 /** A pan, because a paging scroll view skips columns in a browser. One swipe turns one page at most. */
-export function useSwipeGesture({ store, position, page }: Pager, { width, isPaged }: StageLayout) {
+export function useSwipeGesture(
+  { store, position, page }: Pager,
+  { width, isPaged }: StageLayout,
+  isCarrying: SharedValue<boolean>,
+) {
   const start = useSharedValue(0);
   return useMemo(() => {
     const report = (index: number) => store.setState(statusAt(index));
@@ -51,11 +55,14 @@ export function useSwipeGesture({ store, position, page }: Pager, { width, isPag
         start.set(position.get());
       })
       .onUpdate(({ translationX }) => {
+        // Android offers a second finger to the swipe even while the first one drags.
+        if (isCarrying.get()) return;
         const pulled = start.get() - translationX / width;
         const allowed = clamp(pulled, 0, LAST_PAGE);
         position.set(allowed + (pulled - allowed) * OVERSHOOT_GIVE);
       })
       .onEnd(({ translationX, velocityX }, wasReleased) => {
+        if (isCarrying.get()) return;
         const reach = -(translationX + velocityX * COAST_SECONDS) / width;
         const turns = wasReleased && Math.abs(reach) > SHARE_TO_TURN && reach * translationX <= 0;
         const next = clamp(page.get() + (turns ? Math.sign(reach) : 0), 0, LAST_PAGE);
@@ -63,5 +70,5 @@ export function useSwipeGesture({ store, position, page }: Pager, { width, isPag
         easeTo(position, next, DURATION.page);
         scheduleOnRN(report, next);
       });
-  }, [store, position, page, start, width, isPaged]);
+  }, [store, position, page, start, width, isPaged, isCarrying]);
 }

@@ -3,7 +3,7 @@ import { Input } from "@/components/ui/text-field";
 import { allTasks } from "@/domain/board";
 import { searchableText } from "@/domain/search";
 import { useOpenBoard } from "@/stores/board-context";
-import { currentQuery, setQuery } from "@/stores/board-view";
+import { setQuery, useBoardView } from "@/stores/board-view";
 
 const TASKS_PER_SLICE = 500;
 
@@ -26,7 +26,7 @@ export function SearchField() {
     <Input
       label="Search tasks"
       placeholder="Search tasks"
-      defaultValue={currentQuery()}
+      value={useBoardView((view) => view.query ?? "")}
       onChangeText={setQuery}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === "Escape" && setQuery(null)}
       autoFocus

@@ -22,6 +22,7 @@ import { SortButton } from "./sort-button";
 /** Below this width, at the normal text size, the name and a sort's label do not both fit. */
 const ROOMY_WIDTH = 360;
 const NAME_FITS_WIDTH = 180;
+const SEARCH_SHARES_WIDTH = 600;
 
 function ThemeToggle() {
   const actions = useActions();
@@ -51,7 +52,7 @@ export const TopBar = memo(function TopBar({ folded }: { folded: ReactNode }) {
             </Text>
           )}
         </View>
-        {folded}
+        {(!isSearching || width >= SEARCH_SHARES_WIDTH * textScale) && folded}
         {isSearching && <SearchField />}
       </View>
       <IconButton
