@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useJob } from "@/hooks/use-job";
+import { showProblem } from "@/stores/toasts";
 import { ConfirmPage } from "./ui/sheet/page";
 import { TextField } from "./ui/text-field";
 
@@ -17,7 +18,8 @@ export function ErasePage({ onErase, ...page }: Props) {
   const [word, setWord] = useState("");
   const isTyped = word.trim().toUpperCase() === WORD_TO_TYPE;
   const { running, run } = useJob<"erase">();
-  const erase = () => isTyped && void run("erase", onErase);
+  const erase = () =>
+    isTyped && run("erase", onErase).catch(() => showProblem("Couldn't delete — try again"));
   return (
     <ConfirmPage
       {...page}

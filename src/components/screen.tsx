@@ -1,7 +1,7 @@
 import { router, useIsFocused } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { useLayoutEffect, useRef, type ReactNode, type Ref } from "react";
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -19,6 +19,8 @@ import { ScreenToasts } from "./ui/toasts";
 interface ScreenProps {
   /** A tab's screen ends at the tab bar, which keeps it clear of the home bar. */
   isTab?: boolean;
+  /** False where an earlier change's Undo would mislead. Problems always show. */
+  hasNotices?: boolean;
   /** The width that toasts leave free for a floating button. */
   toastClearance?: number;
   children: ReactNode;
@@ -33,25 +35,38 @@ function useFocusReturn(isFocused: boolean): void {
   }, [isFocused]);
 }
 
-export function Screen({ isTab = false, toastClearance = 0, children }: ScreenProps) {
+/** Takes its content out of sight and out of the Tab order while another screen lies over it. */
+export function Coverable({ style, ...rest }: ViewProps) {
+  const isFocused = useIsFocused();
+  return <View style={[useStyles().fill, style, !isFocused && COVERED_STYLE]} {...rest} />;
+}
+
+export function Screen({
+  isTab = false,
+  hasNotices = true,
+  toastClearance = 0,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useFocusReturn(isFocused);
   return (
-    <View
+    <Coverable
       role="main"
-      style={[
-        styles.screen,
-        { paddingTop: top, paddingLeft: left, paddingRight: right },
-        !isFocused && COVERED_STYLE,
-      ]}
+      style={[styles.canvas, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={styles.fill}>
         {children}
-        {isFocused && <ScreenToasts bottom={isTab ? 0 : bottom} right={toastClearance} />}
+        {isFocused && (
+          <ScreenToasts
+            hasNotices={hasNotices}
+            bottom={isTab ? 0 : bottom}
+            right={toastClearance}
+          />
+        )}
       </View>
-    </View>
+    </Coverable>
   );
 }
 
@@ -118,7 +133,6 @@ export function ScreenBody({ ground = "lane", ref, children }: BodyProps) {
 
 const useStyles = plainStyles((colors) => ({
   fill: { flex: 1 },
-  screen: { flex: 1, backgroundColor: colors.canvas },
   titleBar: {
     minHeight: 56,
     flexDirection: "row",

@@ -3,6 +3,7 @@ import { remembering } from "./remembering";
 import { MAX_TYPES, STATUSES, type Task } from "./schema";
 import { formatCount } from "./text";
 
+export const TYPES_LIMIT = `A board holds ${MAX_TYPES} types at most`;
 export const MAX_TASKS = 20_000;
 export const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -41,7 +42,7 @@ export function fitsIn(columns: Columns, limit: number): boolean {
 
 /** Why a board could not be backed up and restored, or null when it can. */
 export function brokenLimit({ columns, types }: Board): string | null {
-  if (types.length > MAX_TYPES) return `A board holds ${MAX_TYPES} types at most`;
+  if (types.length > MAX_TYPES) return TYPES_LIMIT;
   if (countTasks(columns) > MAX_TASKS)
     return `A board holds ${formatCount(MAX_TASKS)} tasks at most`;
   return fitsIn(columns, MAX_TASKS_BYTES) ? null : `A board holds ${MAX_FILE_MEGABYTES} MB at most`;

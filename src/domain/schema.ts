@@ -15,7 +15,7 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_TYPE_NAME_LENGTH = 30;
 export const MAX_TYPES = 30;
-const MAX_ID_LENGTH = 100;
+export const MAX_ID_LENGTH = 100;
 
 export function atMost(limit: number) {
   const message = `Use ${formatCount(limit)} characters or fewer`;

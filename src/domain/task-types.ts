@@ -1,5 +1,6 @@
 import { byStatus, toTypeList, type Board } from "./board";
 import { SWATCHES } from "./colors";
+import { TYPES_LIMIT } from "./limits";
 import { MAX_TYPES, taskTypeSchema, type Settings, type TaskType } from "./schema";
 
 export type TypeDraft = Pick<TaskType, "name" | "color">;
@@ -21,9 +22,7 @@ export function typeNameError(types: Board["types"], name: string, ownId?: strin
 }
 
 export function whyNoNewType(types: Board["types"]): string | undefined {
-  return types.length >= MAX_TYPES
-    ? `A board holds ${MAX_TYPES} types at most. Delete one to add another.`
-    : undefined;
+  return types.length >= MAX_TYPES ? `${TYPES_LIMIT}. Delete one to add another.` : undefined;
 }
 
 export function whyNoTypeDeletion(types: Board["types"]): string | undefined {

@@ -24,6 +24,8 @@ export function editTask(board: Board, id: string, draft: TaskDraft, now: number
   if (!task || isSameDraft(task, draft)) return board;
 
   const { status, ...fields } = draftOf(draft);
+  // The editor trims, which must not alter a description that the user left alone.
+  if (fields.description === task.description.trim()) fields.description = task.description;
   return status === task.status
     ? amendTask(board, task, { ...fields, updatedAt: nextUpdatedAt(task, now) })
     : moveTask(amendTask(board, task, fields), id, { status }, now);

@@ -1,11 +1,11 @@
-export interface ExitGuard {
-  /** The addresses at which the guarded screen is still open. */
-  safePaths: string[];
-  /** Called in place of the browser's back button. */
-  onBack: () => void;
+// Each guards one of a browser's own ways out, until the returned function is called. A phone's
+// back button goes through the navigator and the modal instead.
+
+/** Calls `onBack` in place of the back button, unless that leads to one of `safePaths`. */
+export function interceptBack(_onBack: () => void, _safePaths: string[] = []): () => void {
+  return () => {};
 }
 
-/** Guards a browser's own ways out, until the returned function is called. A phone has none. */
-export function guardPageExit(_guard: ExitGuard): () => void {
+export function askBeforeUnload(): () => void {
   return () => {};
 }

@@ -1,28 +1,24 @@
-import type { ExitGuard } from "./page-exit";
-
-let holdBack: ((event: PopStateEvent) => void) | null = null;
+const interceptors = new Set<(event: PopStateEvent) => void>();
 
 // The router answers the back button by resetting itself, which no screen can prevent. This runs
 // before the router loads, so that it hears the button first.
-window.addEventListener("popstate", (event) => holdBack?.(event));
+window.addEventListener("popstate", (event) => [...interceptors].at(-1)?.(event));
 
-function askBeforeUnload(event: BeforeUnloadEvent): void {
-  event.preventDefault();
-}
-
-export function guardPageExit({ safePaths, onBack }: ExitGuard): () => void {
+export function interceptBack(onBack: () => void, safePaths: string[] = []): () => void {
   const entry: unknown = history.state;
   const address = location.href;
-  holdBack = (event) => {
+  function intercept(event: PopStateEvent): void {
     if (safePaths.includes(location.pathname)) return;
     event.stopImmediatePropagation();
     history.pushState(entry, "", address);
     onBack();
-  };
-  window.addEventListener("beforeunload", askBeforeUnload);
+  }
+  interceptors.add(intercept);
+  return () => void interceptors.delete(intercept);
+}
 
-  return () => {
-    holdBack = null;
-    window.removeEventListener("beforeunload", askBeforeUnload);
-  };
+export function askBeforeUnload(): () => void {
+  const ask = (event: BeforeUnloadEvent) => event.preventDefault();
+  window.addEventListener("beforeunload", ask);
+  return () => window.removeEventListener("beforeunload", ask);
 }

@@ -3,6 +3,7 @@ import {
   BOARD_KEYS,
   finishJournal,
   parseStored,
+  readJournal,
   writeJournal,
   writeValues,
   type Journal,
@@ -98,8 +99,10 @@ export function createBoardStorage(storage: Storage) {
         await write(FIRST_LAUNCH_BOARD);
         return FIRST_LAUNCH_BOARD;
       }
-      const { board, parts } = await readBoard(storage, values);
-      stored = { values, parts, columns: board.columns };
+      const { board, parts, isMigrated } = await readBoard(storage, values);
+      stored = isMigrated
+        ? { values, parts: unknownParts(parts.map((part) => part.key)) }
+        : { values, parts, columns: board.columns };
       if (journal) await tryToFinish(journal);
       return board;
     },
@@ -111,6 +114,9 @@ export function createBoardStorage(storage: Storage) {
 
     /** Saves a board over data that `load` refused. */
     async overwrite(board: Board): Promise<void> {
+      // The old data may yet prove readable, so it stays whole until the new board is committed.
+      const journal = await readJournal(storage).catch(() => null);
+      await writeValues(storage, journal?.values ?? {});
       const { entries, unreadable } = await readEverything(storage);
       const keys = [...Object.keys(entries), ...unreadable];
       const partKeys = keys.filter((key) => partKeySchema.safeParse(key).success);

@@ -1,6 +1,7 @@
 import { InvalidData } from "@/domain/backup/refusal";
 import { isFields } from "@/domain/backup/spellings";
 import { checkVersion, toBoard } from "@/domain/backup/to-board";
+import { SCHEMA_VERSION } from "@/domain/schema";
 import { BOARD_KEYS, JOURNAL_KEY, parseStored, readJournal, type Values } from "./journal";
 import { PART_SLOTS, partKey, partListSchema, type Part } from "./parts";
 import type { Storage } from "./storage";
@@ -33,7 +34,8 @@ function parseList(key: string, text: string | null | undefined): unknown[] {
 /** Throws `InvalidData` unless the values and every part they name make a whole board. */
 export async function readBoard(storage: Storage, values: Values) {
   const settings = parseStored("settings", values.settings);
-  checkVersion(isFields(settings) && settings.schemaVersion);
+  const version = isFields(settings) && settings.schemaVersion;
+  checkVersion(version);
 
   const tasksValue = parseStored("tasks", values.tasks);
   const lists = await Promise.all(
@@ -53,7 +55,7 @@ export async function readBoard(storage: Storage, values: Values) {
     key,
     tasks: tasksAsRead.slice(end, (end += records.length)),
   }));
-  return { board, parts };
+  return { board, parts, isMigrated: version !== SCHEMA_VERSION };
 }
 
 /** Every value that can be found without trusting any of them, and the keys that failed to read. */

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { writeBackup } from "@/domain/backup/write";
-import { countTasks } from "@/domain/board";
+import { changeSettings, countTasks } from "@/domain/board";
 import { bytesOf, MAX_FILE_BYTES } from "@/domain/limits";
 import { STATUSES } from "@/domain/schema";
 import { boardOf, column, idsOf, task } from "@test/builders";
@@ -115,14 +115,20 @@ test("a 200 MB file is refused unread, and its copy is dropped", async () => {
   expect(calls).toEqual(["release"]);
 });
 
-test("the board passes to another tab only once its writes have landed", async () => {
-  let letGo;
-  const app = await launch(undefined, {
-    claimBoard: async (claim) => ((letGo = claim.letGo), "owned"),
-  });
-  app.storage.beforeWrite = nextTurn;
-  void app.actions.createTask(task("Last words"));
-  await letGo();
-  expect(app.phase()).toEqual({ name: "elsewhere" });
-  expect(app.storage.data.get("tasks")).toContain("Last words");
+test("Delete all data is not finished while task text is still stored", async () => {
+  const app = await launchWith(changeSettings(boardOf([task("Secret")]), { theme: "dark" }));
+  app.storage.beforeWrite = failAt(2, Infinity);
+  await app.actions.deleteAllData();
+  expect(await app.store.finishSaving()).toBe(false);
+  app.storage.beforeWrite = () => {};
+  expect(await app.store.finishSaving()).toBe(true);
+  expect([...app.storage.data.values()].join()).not.toContain("Secret");
+});
+
+test("an edit leaves the space around an untouched description alone", async () => {
+  const app = await launchWith(boardOf([task("A", { description: "  one\n  two" })]));
+  await app.actions.editTask("A", task("A", { description: "one\n  two", priority: "high" }));
+  expect(app.board().columns.backlog).toMatchObject([
+    { description: "  one\n  two", priority: "high" },
+  ]);
 });

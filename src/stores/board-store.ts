@@ -42,5 +42,8 @@ export function createBoardStore(saved: Board, save: (board: Board) => Promise<v
     return queue.push(next);
   }
 
-  return { state, commit, settled: queue.settled };
+  /** A change is saved once it is in the journal. This resolves to whether the old data is gone too. */
+  const finishSaving = () => queue.push(state.getState().board);
+
+  return { state, commit, finishSaving, settled: queue.settled };
 }

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { InvalidData } from "@/domain/backup/refusal";
-import type { Board } from "@/domain/board";
+import { FIRST_LAUNCH_BOARD, type Board } from "@/domain/board";
 import type { Services } from "@/platform/services";
 import { createBoardStorage } from "@/storage/board-storage";
 import { createBoardActions, type BoardActions } from "./board-actions";
@@ -27,6 +27,7 @@ export function createLauncher(services: Services) {
   const enter = (next: Phase) => phase.setState(next, true);
   const boardStorage = createBoardStorage(services.storage);
   const transfers = createTransfers(services);
+  let isOwner = false;
   let storageWork: Promise<unknown> = Promise.resolve();
 
   function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -35,13 +36,23 @@ export function createLauncher(services: Services) {
     return result;
   }
 
+  function checkOwnership(): void {
+    if (!isOwner) throw new Error("Another tab holds the board");
+  }
+
+  async function save(board: Board): Promise<void> {
+    checkOwnership();
+    await boardStorage.save(board);
+  }
+
   function open(board: Board): void {
-    const store = createBoardStore(board, boardStorage.save);
+    const store = createBoardStore(board, save);
     const actions = createBoardActions(store, services);
     enter({ name: "open", open: { store, actions, transfers } });
   }
 
   async function load(): Promise<void> {
+    if (!isOwner) return;
     try {
       open(await boardStorage.load());
     } catch (error) {
@@ -55,6 +66,7 @@ export function createLauncher(services: Services) {
     const last = phase.getState();
     enter({ name: "elsewhere" });
     if (last.name === "open") await last.open.store.settled();
+    isOwner = false;
   }
 
   /** An app that received a file may read it after the share sheet closes, so exports wait until now. */
@@ -73,6 +85,7 @@ export function createLauncher(services: Services) {
     async start({ takeOver } = { takeOver: false }): Promise<void> {
       const claim = await services.claimBoard({ takeOver, letGo: () => inTurn(close) });
       if (claim !== "owned") return enter({ name: claim });
+      isOwner = true;
       await inTurn(load);
       sweepOldExports();
     },
@@ -82,7 +95,8 @@ export function createLauncher(services: Services) {
     /** Saves a board over unreadable data, or rejects. */
     recoverWith: (board: Board) =>
       inTurn(async () => {
-        services.files.clearCache();
+        checkOwnership();
+        if (board === FIRST_LAUNCH_BOARD) services.files.clearCache();
         await boardStorage.overwrite(board);
         open(board);
       }),

@@ -25,6 +25,8 @@ export function createSaveQueue({ saved, save, onFailure }: SaveQueueOptions) {
         lastSaved = board;
         for (const report of batch) report(true);
       } catch {
+        // A write can land and still report failure.
+        await save(lastSaved).catch(() => {});
         for (const report of [...batch, ...waiting.splice(0)]) report(false);
         onFailure(lastSaved);
       }

@@ -144,3 +144,14 @@ for (const [timezoneId, time, untilMidnight] of [
     });
   });
 }
+
+test("on a phone, a search with no match in this column leads to the one that has", async ({
+  app,
+  page,
+}) => {
+  await app.open(board);
+  await app.button("Search").tap();
+  await page.keyboard.type("x");
+  await app.button("See Completed").tap();
+  await expect(app.card("X")).toBeInViewport({ ratio: 1 });
+});

@@ -183,3 +183,20 @@ test.describe("across a tablet's columns", () => {
     await expectColumns(app, { backlog: "A B C D", completed: "X Y Z" });
   });
 });
+
+test("a mouse lifts a card after 6 px, and clicks it before that", async ({ app, page }) => {
+  await app.open(boardOf(ABCD));
+  const { x, y } = await pointOf(app.card("A"));
+  for (const [distance, result] of [
+    [6, app.heldCard],
+    [5, app.card("A")],
+  ]) {
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x + distance, y);
+    await expect(result).toBeVisible();
+    await page.mouse.up();
+    await expect(app.heldCard).toHaveCount(0);
+  }
+  await expect(app.button("Duplicate")).toBeVisible();
+});

@@ -110,3 +110,19 @@ test("a task is made without a pointer", async ({ app, page }) => {
   await expect(app.cardTitled("By keys")).toBeInViewport({ ratio: 1 });
   await expect(app.cardTitled("By keys")).toBeFocused();
 });
+
+test("Ctrl+Z in the editor leaves the board alone", async ({ app }) => {
+  await app.open(board, "/task?id=A");
+  await app.radio("To Do").click();
+  await app.button("Edit").click();
+  await app.radio("High").press("Control+z");
+  expect(await app.storedTask("A")).toMatchObject({ status: "todo" });
+});
+
+test("Tab reaches nothing under an open task", async ({ app }) => {
+  await app.open(board);
+  await app.card("A").press("Enter");
+  await app.button("Back").waitFor();
+  await press(app, "Tab");
+  await expect(app.button("Back")).toBeFocused();
+});

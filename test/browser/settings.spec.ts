@@ -51,7 +51,7 @@ test("a restore that cannot be saved changes nothing, and can be tried again", a
   await app.pick(teammates);
   await app.button("Restore").tap();
   await app.failWrite();
-  await app.button("Replace").tap();
+  await app.button("Replace").click();
   await expect(app.dialog.getByRole("alert")).toHaveText("Couldn't save — try again");
   expect(await app.storedTasks()).toEqual([]);
   await app.choose("Replace");

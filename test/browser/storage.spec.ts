@@ -98,3 +98,14 @@ test("a render error offers a backup and another try", async ({ app, page }) => 
   await expect(app.card("A")).toBeVisible();
   expect(app.faults.splice(0).join()).toContain("toLocaleString is not a function");
 });
+
+test("a draft survives another tab taking the board over", async ({ app, context }) => {
+  await app.open(undefined, "/editor");
+  await app.field("Title").fill("Half done");
+  const second = await createApp(await context.newPage());
+  await second.open();
+  await second.button("Use here").click();
+  await app.button("Use here").click();
+  await app.button("Add task").click();
+  await expect(app.field("Title")).toHaveValue("Half done");
+});

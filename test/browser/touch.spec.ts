@@ -100,3 +100,38 @@ test("holding and releasing opens the menu, and a swipe down closes it", async (
   await expect(app.dialog).toHaveCount(0);
   expect(await app.writes()).toBe(0);
 });
+
+test("the second half of a double tap does not press what the first brought up", async ({
+  app,
+  page,
+}) => {
+  await app.open(board, "/task?id=A");
+  const point = await pointOf(app.radio("In Progress"), 0.5, 0.95);
+  await app.open();
+  const session = await page.context().newCDPSession(page);
+  async function tapAt(timestamp, y) {
+    for (const [type, touchPoints] of [
+      ["touchStart", [{ x: point.x, y }]],
+      ["touchEnd", []],
+    ]) {
+      await session.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp });
+    }
+  }
+  const seconds = Date.now() / 1000;
+  await tapAt(seconds, point.y + 16);
+  await app.radio("In Progress").waitFor();
+  await tapAt(seconds + 0.15, point.y);
+  await expect(app.radio("In Progress")).toBeFocused();
+  expect(await app.writes()).toBe(0);
+});
+
+test("a card dropped on a tab is in view there, however far that column was scrolled", async ({
+  app,
+}) => {
+  await app.open(boardOf([...column("backlog", "A"), ...longColumn("todo", 60)]));
+  await app.card("t0").waitFor({ state: "attached" });
+  await app.scroller("todo").evaluate((list) => list.scrollTo(0, 2000));
+  await app.drag("A", await pointOf(app.header("todo")));
+  await app.header("todo").tap();
+  await expect(app.card("A")).toBeInViewport({ ratio: 1 });
+});

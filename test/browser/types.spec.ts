@@ -103,3 +103,19 @@ test("the last type cannot be deleted and a 31st cannot be added, and each says 
   await expect(app.alert("A board holds 30 types at most")).toBeVisible();
   await expect(app.dialog).toHaveCount(0);
 });
+
+test("a form survives a rotation, and the browser's back button closes only its sheet", async ({
+  app,
+  page,
+}) => {
+  await app.open(board, "/settings");
+  await app.button("Manage types").tap();
+  await app.button("Add type").tap();
+  await app.field("Name").fill("Office");
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(app.confirm).toBeInViewport({ ratio: 1 });
+  await expect(app.field("Name")).toHaveValue("Office");
+  await page.evaluate(() => history.back());
+  await expect(app.dialog).toHaveCount(0);
+  await expect(page).toHaveURL("/types");
+});

@@ -4,7 +4,7 @@ import { shareAsync } from "expo-sharing";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { deviceStorage } from "@/platform/device-storage";
 import { boardOf, task } from "@test/builders";
-import { control, lastShared, open, pass, press, stored } from "./support/phone";
+import { changeAppState, control, lastShared, open, pass, press, stored } from "./support/phone";
 
 const board = boardOf([task("A")]);
 
@@ -57,4 +57,21 @@ test("the calendar picks a due date", async () => {
   await open(boardOf([task("A", { dueDate: "2030-03-01" })]), { path: "/editor?id=A" });
   for (const name of [/^Pick a date/, "17", "Save"]) await press(name);
   expect((await stored()).columns.backlog[0].dueDate).toBe("2030-03-17");
+});
+
+test("a card turns overdue on resume", async () => {
+  await open(boardOf([task("A", { dueDate: "2090-01-01" })]));
+  expect(control("A")).not.toHaveTextContent(/Overdue/);
+  jest.setSystemTime(new Date(2090, 0, 2));
+  await changeAppState("active");
+  expect(control("A")).toHaveTextContent(/Overdue/);
+});
+
+test("the offer to undo leaves after six seconds", async () => {
+  await open(board, { path: "/task?id=A" });
+  await press("To Do", "radio");
+  await pass(4900);
+  expect(control("Undo")).toBeOnTheScreen();
+  await pass(200);
+  expect(screen.queryByText("Undo")).toBeNull();
 });

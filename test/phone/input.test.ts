@@ -1,11 +1,11 @@
 import { impactAsync } from "expo-haptics";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { deviceStorage } from "@/platform/device-storage";
 import { boardOf, column, idsOf } from "@test/builders";
 import { carry, drag, row, swipe } from "./support/finger";
-import { control, open, pass, press, stored, type } from "./support/phone";
+import { changeAppState, control, open, pass, press, stored, type } from "./support/phone";
 
 const board = boardOf([...column("backlog", "A B C D"), ...column("todo", "X Y")]);
 const storedIds = async (status) => idsOf((await stored()).columns[status]);
@@ -54,10 +54,7 @@ test("a drag that the system cancels writes nothing", async () => {
 });
 
 const INTERRUPTIONS = {
-  "leaving the app": () =>
-    act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("background")),
-    ),
+  "leaving the app": () => changeAppState("background"),
   ...(Platform.OS === "android" && { "the back button": pressBack }),
 };
 

@@ -23,6 +23,7 @@ export interface ButtonProps {
   kind?: keyof typeof LABEL_TONES;
   glyph?: LucideIcon;
   isBusy?: boolean;
+  ignoresDoubleTap?: boolean;
   disabled?: boolean;
   testID?: string;
 }

@@ -5,14 +5,15 @@ import { Tappable } from "./tappable";
 
 interface Props extends IconLook {
   label: string;
+  ignoresDoubleTap?: boolean;
   size?: number;
   onPress: () => void;
 }
 
-export function IconButton({ label, onPress, ...look }: Props) {
+export function IconButton({ label, glyph, tone, size = 22, ...press }: Props) {
   return (
-    <Tappable role="button" aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon size={22} {...look} />
+    <Tappable role="button" aria-label={label} style={styles.button} {...press}>
+      <Icon glyph={glyph} tone={tone} size={size} />
     </Tappable>
   );
 }

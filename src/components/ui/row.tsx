@@ -38,6 +38,7 @@ export function Row(props: Props) {
       aria-label={[label, hint, value].filter(Boolean).join(" ")}
       aria-busy={isBusy}
       onPress={onPress}
+      ignoresDoubleTap={role === "button"}
       style={styles.row}
     >
       <View style={styles.leading}>{leading}</View>

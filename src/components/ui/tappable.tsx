@@ -7,14 +7,18 @@ import {
 } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { PRESSED_STYLE } from "@/styles/press-feedback";
+import { noteTap } from "./double-tap";
 
-interface Props extends Omit<PressableProps, "style" | "role"> {
+interface Props extends Omit<PressableProps, "style" | "role" | "onPress"> {
   role: Role;
+  onPress: () => void;
+  /** For a control that changes data at once, and can appear under a finger between two taps. */
+  ignoresDoubleTap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: it looks different when hovered, pressed and disabled. */
-export function Tappable({ style, ...rest }: Props) {
+export function Tappable({ style, onPress, ignoresDoubleTap, ...rest }: Props) {
   return (
     <Pressable
       style={({ pressed }) => [
@@ -22,6 +26,9 @@ export function Tappable({ style, ...rest }: Props) {
         style,
         pressed && PRESSED_STYLE,
       ]}
+      onPress={(event) => {
+        if (!(noteTap(event) && ignoresDoubleTap)) onPress();
+      }}
       {...rest}
     />
   );

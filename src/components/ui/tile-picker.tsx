@@ -46,6 +46,7 @@ export function TilePicker<Value>(props: Props<Value>) {
           <Tappable
             key={labelOf(option)}
             role="radio"
+            ignoresDoubleTap
             aria-label={labelOf(option)}
             aria-checked={option === value}
             onPress={() => onChange(option)}

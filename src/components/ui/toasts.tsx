@@ -42,9 +42,17 @@ const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }) {
 });
 
 /** The toasts of a screen, kept clear of the keyboard and of whatever sits at its bottom and right. */
-export function ScreenToasts({ bottom, right }: { bottom: number; right: number }) {
+export function ScreenToasts({
+  hasNotices,
+  bottom,
+  right,
+}: {
+  hasNotices: boolean;
+  bottom: number;
+  right: number;
+}) {
   // The change that a notice tells of is drawn first.
-  const notice = useDeferredValue(useToasts((toasts) => toasts.notice));
+  const notice = useDeferredValue(useToasts((toasts) => hasNotices && toasts.notice));
   const problem = useToasts((toasts) => (toasts.openSheets > 0 ? null : toasts.problem));
   if (!notice && !problem) return null;
   return (

@@ -1,4 +1,13 @@
-import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, MAX_TYPE_NAME_LENGTH } from "@/domain/schema";
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_ID_LENGTH,
+  MAX_TITLE_LENGTH,
+  MAX_TYPE_NAME_LENGTH,
+  PRIORITIES,
+  SORTS,
+  STATUSES,
+  THEME_CHOICES,
+} from "@/domain/schema";
 import { formatCount } from "@/domain/text";
 import { isTimeWithoutZone } from "./spellings";
 
@@ -21,7 +30,18 @@ const TEXT_LIMITS: Record<string, number> = {
   name: MAX_TYPE_NAME_LENGTH,
 };
 
+const AN_ID = `text in quotes, of ${MAX_ID_LENGTH} characters at most`;
+const A_TIME = "a real time written as 2027-01-31T09:00:00Z";
+const oneOf = (options: readonly string[]) => `one of ${options.join(", ")}`;
+
 const EXPECTED_FORMS: Record<string, string> = {
+  id: AN_ID,
+  typeId: AN_ID,
+  status: oneOf(STATUSES),
+  priority: oneOf(PRIORITIES),
+  theme: oneOf(THEME_CHOICES),
+  boardSort: oneOf(SORTS),
+  isDefault: "true or false",
   complexity: "a whole number from 1 to 5",
   color: "written as #RRGGBB",
   dueDate: "a real day written as YYYY-MM-DD",
@@ -42,6 +62,7 @@ export function describeFault(field: string, value: unknown): string {
 
   const fault = `an invalid ${name}: “${text.slice(0, LONGEST_QUOTE)}”`;
   if (isTimeWithoutZone(value)) return `${fault} needs a time zone, such as Z or +01:00`;
-  const expected = EXPECTED_FORMS[field];
+  if (limit) return `${fault} is not text in quotes`;
+  const expected = field.endsWith("At") ? A_TIME : EXPECTED_FORMS[field];
   return expected ? `${fault} is not ${expected}` : fault;
 }

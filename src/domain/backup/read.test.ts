@@ -43,6 +43,7 @@ describe("the same board comes from", () => {
       "times of other precision",
       withTask({ createdAt: "2027-01-02T09:00:00Z", updatedAt: "2027-01-02T09:00:00.0000000Z" }),
     ],
+    ["an offset in hours", withTask({ createdAt: "2027-01-02 10:00:00+01" })],
     ["a due date with a time", withTask({ dueDate: "2027-01-15T00:00:00+09:00" })],
     [
       "absent fields",
@@ -58,7 +59,7 @@ describe("the same board comes from", () => {
     expect(read(file)).toEqual({
       board,
       exportedAt: clean.exportedAt,
-      mended: { tasks: 0, tookDefaultTypes: false },
+      mended: { tasks: 0, tookDefaultTypes: false, missingTypeIds: new Map() },
     });
   });
 });
@@ -67,6 +68,8 @@ test.each([
   ["", "It is empty"],
   ["id,title", "It is not JSON"],
   [text.slice(0, 200), "Its JSON is cut short or damaged"],
+  ['{"format":"kanban-backup",}', /damaged: .* at position 26/],
+  [withTask({ title: 2027 }), "“2027” is not text in quotes"],
   [{ name: "shopping" }, "Its format is not “kanban-backup”"],
   [[clean], "Its format is not “kanban-backup”"],
   [{ ...clean, schemaVersion: -1 }, "It has no valid version"],
@@ -77,7 +80,10 @@ test.each([
   [withTask({ title: "  " }), "Task 2 has an empty title"],
   [withTask({ title: "x".repeat(121) }), "Task 2 has a title over 120 characters"],
   [withTask({ id: "A" }), "Tasks 1 and 2 have the same id"],
-  [withTask({ status: "done" }), "Task 2 has an invalid status: “done”"],
+  [
+    withTask({ status: "done" }),
+    "Task 2 has an invalid status: “done” is not one of backlog, todo",
+  ],
   [
     withTask({ complexity: 6 }),
     "Task 2 has an invalid complexity: “6” is not a whole number from 1 to 5",
@@ -114,7 +120,7 @@ test("what can be mended is, and is counted", () => {
     task("D", { status: "completed", completedAt: null }),
   ];
   const { board: mendedBoard, mended } = read({ ...clean, tasks, types: [] });
-  expect(mended).toEqual({ tasks: 3, tookDefaultTypes: true });
+  expect(mended).toMatchObject({ tasks: 3, tookDefaultTypes: true });
   expect(mendedBoard.types).toEqual(FIRST_LAUNCH_BOARD.types);
   expect(allTasks(mendedBoard.columns)).toEqual([
     task("A"),

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import type { Board } from "@/domain/board";
-import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from "@/domain/limits";
+import { brokenLimit, MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from "@/domain/limits";
 import { instantSchema } from "@/domain/schema";
 import { InvalidData } from "./refusal";
 import { cleanInstant, isFields, type Fields } from "./spellings";
@@ -53,5 +53,7 @@ export function readBackup(bytes: Uint8Array): Backup {
   if (!isBackup) throw new InvalidData(`Its format is not “${BACKUP_FORMAT}”`);
   checkVersion(file.schemaVersion);
   const { board, mended } = toBoard(file);
+  const refusal = brokenLimit(board);
+  if (refusal) throw new InvalidData(refusal);
   return { board, mended, ...readRecord(file, HEADER, "It") };
 }

@@ -130,3 +130,10 @@ describe("for any boards", () => {
     });
   });
 });
+
+test("Merge keeps a type that the file lacks and the device has", () => {
+  const device = boardOf([], { types: [type("home", "Home", 0), type("client", "Client", 1)] });
+  const file = boardOf([task("A", { typeId: "client" }), task("B", { typeId: "gone" })]);
+  const { columns } = planMerge(device, backupOf(file)).board;
+  expect(columns.backlog.map(({ typeId }) => typeId)).toEqual(["client", "home"]);
+});

@@ -1,4 +1,4 @@
-import { allTasks, toColumns, type Board } from "@/domain/board";
+import { allTasks, resolveType, toColumns, type Board } from "@/domain/board";
 import { brokenLimit } from "@/domain/limits";
 import type { Task } from "@/domain/schema";
 import { appendType, typeNamed } from "@/domain/task-types";
@@ -41,7 +41,9 @@ export function planMerge(device: Board, backup: Backup): MergePlan {
   for (const incoming of allTasks(backup.board.columns)) {
     const existing = tasksById.get(incoming.id);
     if (!existing || incoming.updatedAt > existing.updatedAt) {
-      const task = { ...incoming, typeId: joinedIds.get(incoming.typeId) ?? incoming.typeId };
+      // The device may know a type that the file lacks.
+      const named = backup.mended.missingTypeIds.get(incoming.id) ?? incoming.typeId;
+      const task = { ...incoming, typeId: joinedIds.get(named) ?? resolveType(types, named).id };
       tasksById.set(task.id, task);
       changes.push({ task, overwritten: existing });
     } else if (existing.updatedAt > incoming.updatedAt) {

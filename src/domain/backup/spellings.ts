@@ -32,7 +32,7 @@ function oneOf(options: readonly string[]) {
   return ofText((text) => options.find((option) => letters(option) === letters(text)) ?? text);
 }
 
-const MOMENT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:\.(\d+))? ?(Z|[+-]\d\d:?\d\d)?$/i;
+const MOMENT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:\.(\d+))? ?(Z|[+-]\d\d(?::?\d\d)?)?$/i;
 
 export function isTimeWithoutZone(value: unknown): boolean {
   const parts = typeof value === "string" ? MOMENT.exec(value) : null;
@@ -44,7 +44,8 @@ export const cleanInstant = ofText((text) => {
   // Date would turn February 30 into March 2.
   if (!zone || !daySchema.safeParse(day).success) return text;
   const milliseconds = fraction.padEnd(3, "0").slice(0, 3);
-  const offset = zone.length === 1 ? "Z" : `${zone.slice(0, 3)}:${zone.slice(-2)}`;
+  const offset =
+    zone.length === 1 ? "Z" : `${zone.slice(0, 3)}:${zone.slice(3).replace(":", "") || "00"}`;
   return new Date(`${day}T${time}${seconds}.${milliseconds}${offset}`).toJSON() ?? text;
 });
 

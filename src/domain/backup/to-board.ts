@@ -84,6 +84,8 @@ export function checkVersion(schemaVersion: unknown): void {
 export interface Mending {
   tasks: number;
   tookDefaultTypes: boolean;
+  /** By task id, each type that a task named and the data did not have. */
+  missingTypeIds: Map<string, string>;
 }
 
 /**
@@ -99,6 +101,7 @@ export function toBoard(raw: Fields): { board: Board; mended: Mending; tasksAsRe
 
   const types = toTypeList(typesAsRead);
   const tasks = tasksAsRead.map((task) => mendTask(task, types));
+  const faulty = tasksAsRead.filter((task, index) => task !== tasks[index]);
   return {
     tasksAsRead,
     board: {
@@ -107,8 +110,13 @@ export function toBoard(raw: Fields): { board: Board; mended: Mending; tasksAsRe
       settings: withTidyFilter({ ...settings, schemaVersion: SCHEMA_VERSION }, types),
     },
     mended: {
-      tasks: tasks.filter((task, index) => task !== tasksAsRead[index]).length,
+      tasks: faulty.length,
       tookDefaultTypes: typesAsRead.length === 0,
+      missingTypeIds: new Map(
+        faulty
+          .filter(({ typeId }) => resolveType(types, typeId).id !== typeId)
+          .map(({ id, typeId }) => [id, typeId]),
+      ),
     },
   };
 }

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import type { Column } from "@/domain/board";
 import type { Status, Task } from "@/domain/schema";
 import { SKIPPED_BY_TAB } from "@/platform/assistive";
+import { LIST_UNDER_KEYBOARD } from "@/platform/scrolling";
 import { CardContext } from "./card-face";
 import { useControls, usePage } from "./controls";
 import { listClearance, type StageLayout } from "./drag/geometry";
@@ -77,8 +78,7 @@ export const CardList = memo(function CardList({ status, tasks, layout }: Props)
       drawDistance={DRAW_DISTANCE}
       // A desktop's scroll bar would narrow the cards, and the held one would then wrap differently.
       showsVerticalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...LIST_UNDER_KEYBOARD}
       style={FILL}
       {...SKIPPED_BY_TAB}
       {...steadyProps}

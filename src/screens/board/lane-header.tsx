@@ -38,6 +38,6 @@ export function LaneHeader({ status, onLayout }: { status: Status } & Pick<ViewP
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 10, paddingTop: 14, paddingHorizontal: 14 },
+  header: { gap: 10, paddingTop: 14, paddingBottom: SPACE.xxs, paddingHorizontal: 14 },
   heading: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
 });

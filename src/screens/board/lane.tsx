@@ -1,16 +1,15 @@
 import { memo } from "react";
 import { View, type LayoutChangeEvent } from "react-native";
-import { Text } from "@/components/ui/text";
 import { STATUS_LABELS } from "@/domain/labels";
 import type { Status } from "@/domain/schema";
 import { plainStyles } from "@/styles/plain-styles";
-import { RADIUS, SPACE } from "@/styles/tokens";
+import { RADIUS } from "@/styles/tokens";
 import { CardList } from "./card-list";
 import { useDragState, usePage } from "./controls";
 import type { StageLayout } from "./drag/geometry";
 import { heldDrag } from "./drag/state";
+import { EmptyLane } from "./empty-lane";
 import { LaneHeader } from "./lane-header";
-import { useShowing } from "./showing";
 import { useLaneTasks } from "./use-lane-tasks";
 
 /** Lights up the column that would take a drop. A phone needs that only where no gap opens. */
@@ -22,22 +21,6 @@ function DropRing({ status, isPaged }: { status: Status; isPaged: boolean }) {
     return drag.target.kind === "column" ? status !== drag.from.status : !isPaged;
   });
   return isLit && <View testID="drop-ring" style={styles.ring} />;
-}
-
-function EmptyHint({ status }: { status: Status }) {
-  const styles = useStyles();
-  const hasGap = useDragState(({ drag }) => drag?.gap.status === status);
-  const isEmptyAlone = useShowing(
-    ({ columns, total }) => columns[status].length === 0 && total > 0,
-  );
-  return (
-    isEmptyAlone &&
-    !hasGap && (
-      <Text tone="soft" align="center" style={styles.hint}>
-        Nothing in {STATUS_LABELS[status]}
-      </Text>
-    )
-  );
 }
 
 interface Props {
@@ -68,7 +51,7 @@ export const Lane = memo(function Lane({ status, layout, onHeaderLayout }: Props
         style={styles.list}
       >
         {tasks && <CardList status={status} tasks={tasks} layout={layout} />}
-        <EmptyHint status={status} />
+        {tasks?.length === 0 && <EmptyLane status={status} isOnlyOneInView={isPaged && isInView} />}
       </View>
       <DropRing status={status} isPaged={isPaged} />
     </View>
@@ -78,7 +61,6 @@ export const Lane = memo(function Lane({ status, layout, onHeaderLayout }: Props
 const useStyles = plainStyles((colors) => ({
   framed: { overflow: "hidden", borderRadius: RADIUS.column, backgroundColor: colors.lane },
   list: { flex: 1 },
-  hint: { position: "absolute", top: 40, left: SPACE.md, right: SPACE.md, pointerEvents: "none" },
   ring: {
     position: "absolute",
     inset: 0,

@@ -49,8 +49,8 @@ export const Stage = memo(function Stage() {
   const gesture = useMemo(() => Gesture.Race(drag, swipe), [drag, swipe]);
   const stage = useRef<View>(null);
   useEffect(
-    () => (stage.current ? tameBrowserInput(stage.current, machine) : undefined),
-    [machine],
+    () => (stage.current ? tameBrowserInput(stage.current, machine, pointer) : undefined),
+    [machine, pointer],
   );
 
   const types = useBoard((board) => board.types);

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { memo, useEffect, useRef, useState, type KeyboardEvent, type MouseEvent } from "react";
 import { Pressable, type AccessibilityActionEvent, type View } from "react-native";
 import { useStore } from "zustand";
+import { noteTap } from "@/components/ui/double-tap";
 import { byStatus } from "@/domain/board";
 import { STATUS_LABELS } from "@/domain/labels";
 import { STATUSES, type Task } from "@/domain/schema";
@@ -84,7 +85,10 @@ export const TaskCard = memo(function TaskCard({
         role="button"
         accessibilityActions={SPOKEN_ACTIONS[task.status]}
         onAccessibilityAction={onSpokenAction}
-        onPress={() => router.navigate({ pathname: "/task", params: { id: task.id } })}
+        onPress={(event) => {
+          noteTap(event);
+          router.navigate({ pathname: "/task", params: { id: task.id } });
+        }}
         onKeyDownCapture={onKey}
         onContextMenu={onRightClick}
         style={({ hovered, pressed }) => [
@@ -99,7 +103,10 @@ export const TaskCard = memo(function TaskCard({
       <Pressable
         role="button"
         aria-label="Task actions"
-        onPress={() => openMenu(task)}
+        onPress={(event) => {
+          noteTap(event);
+          openMenu(task);
+        }}
         onContextMenu={onRightClick}
         style={({ hovered, pressed }) => [styles.more, (hovered || pressed) && styles.moreActive]}
         {...focusProps}

@@ -9,7 +9,7 @@ import { TaskForm } from "./task-form";
 function NewTask() {
   const { store, actions } = useOpenBoard();
   const [initial] = useState(() => newDraft(store.state.getState().board));
-  return <TaskForm isNew initial={initial} onSave={actions.createTask} />;
+  return <TaskForm taskId={null} initial={initial} onSave={actions.createTask} />;
 }
 
 function ExistingTask({ id }: { id: string }) {
@@ -17,7 +17,7 @@ function ExistingTask({ id }: { id: string }) {
   const task = useBoard((board) => findTask(board.columns, id));
   if (!task) return <MissingScreen thing="task" />;
   const save = async (draft: TaskDraft) => ((await actions.editTask(id, draft)) ? id : null);
-  return <TaskForm isNew={false} initial={draftOf(task)} onSave={save} />;
+  return <TaskForm taskId={id} initial={draftOf(task)} onSave={save} />;
 }
 
 export function EditorScreen() {

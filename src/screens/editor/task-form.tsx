@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useReducer, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { CountedField } from "@/components/counted-field";
@@ -7,42 +7,28 @@ import { leaveScreen, Screen, ScreenBody, TitleBar } from "@/components/screen";
 import { Button } from "@/components/ui/button";
 import { ConfirmPage } from "@/components/ui/sheet/page";
 import { Sheet } from "@/components/ui/sheet/sheet";
-import { resolveType } from "@/domain/board";
-import { checkDraft, isSameDraft, type TaskDraft } from "@/domain/draft";
+import { checkDraft, type TaskDraft } from "@/domain/draft";
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from "@/domain/schema";
 import { useJob } from "@/hooks/use-job";
-import { useBoard } from "@/stores/board-context";
 import { revealTask } from "@/stores/board-view";
 import { ChoiceFields } from "./choice-fields";
-import { useLeaveGuard } from "./use-leave-guard";
+import { useDraft } from "./use-draft";
 
 interface Props {
   initial: TaskDraft;
-  isNew: boolean;
+  /** Null for a new task. */
+  taskId: string | null;
   /** Resolves to the task's id once it is saved. */
   onSave: (draft: TaskDraft) => Promise<string | null>;
 }
 
-function withChanges(earlier: Partial<TaskDraft>, later: Partial<TaskDraft>) {
-  return { ...earlier, ...later };
-}
-
-export function TaskForm({ initial, isNew, onSave }: Props) {
-  // Only what the user changed is kept here, so a task reassigned under Manage types shows it.
-  const [changes, change] = useReducer(withChanges, {});
-  const types = useBoard((board) => board.types);
-  const typeId =
-    types.find((type) => type.id === changes.typeId)?.id ?? resolveType(types, initial.typeId).id;
-  const draft = { ...initial, ...changes, typeId };
+export function TaskForm({ initial, taskId, onSave }: Props) {
+  const isNew = taskId === null;
+  const { draft, change, hasChanges, guard } = useDraft(taskId, initial);
   const { title, description, ...choices } = draft;
-  const hasChanges = !isSameDraft(draft, {
-    ...initial,
-    typeId: resolveType(types, initial.typeId).id,
-  });
 
   const { valid, errors } = checkDraft(draft);
   const [hasTried, setHasTried] = useState(false);
-  const guard = useLeaveGuard(hasChanges);
   const { running, run } = useJob<"save">();
   const hasSaved = useRef(false);
   const body = useRef<KeyboardAwareScrollViewRef>(null);
@@ -67,7 +53,7 @@ export function TaskForm({ initial, isNew, onSave }: Props) {
   }
 
   return (
-    <Screen>
+    <Screen hasNotices={false}>
       <TitleBar
         title={isNew ? "New task" : "Edit task"}
         isCentered

@@ -3,7 +3,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
 import { leaveScreen } from "@/components/screen";
-import { guardPageExit } from "@/platform/page-exit";
+import { askBeforeUnload, interceptBack } from "@/platform/page-exit";
 
 interface Exit {
   go: () => void;
@@ -25,14 +25,16 @@ export function useLeaveGuard(hasChanges: boolean) {
   const onBack = useEffectEvent(() => ask(leaveScreen));
   useEffect(() => {
     if (!isGuarding) return undefined;
-    return guardPageExit({ safePaths: ["/editor", "/types"], onBack: () => onBack() });
+    return interceptBack(() => onBack(), ["/editor", "/types"]);
   }, [isGuarding]);
+  useEffect(() => (isGuarding ? askBeforeUnload() : undefined), [isGuarding]);
   // In an effect, so that the guard is down before the navigator is asked again.
   useEffect(() => {
     if (exit?.isApproved) exit.go();
   }, [exit]);
 
   return {
+    isGuarding,
     isAsking: exit?.isApproved === false,
     ask,
     stay: () => setExit(null),

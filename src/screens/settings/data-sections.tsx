@@ -13,7 +13,7 @@ import { Section } from "@/components/ui/section";
 import { Sheet } from "@/components/ui/sheet/sheet";
 import { dateLabel } from "@/domain/date-labels";
 import { useSharing } from "@/hooks/use-sharing";
-import { useActions, useBoard, useOpenBoard } from "@/stores/board-context";
+import { useBoard, useOpenBoard } from "@/stores/board-context";
 import { setQuery } from "@/stores/board-view";
 import { showNotice } from "@/stores/toasts";
 
@@ -70,12 +70,12 @@ export function FileSections() {
 }
 
 export function StartOverSection() {
-  const actions = useActions();
+  const { actions, store } = useOpenBoard();
   const [isAsking, setIsAsking] = useState(false);
   const close = () => setIsAsking(false);
 
   async function erase(): Promise<void> {
-    if (!(await actions.deleteAllData())) return;
+    if (!(await actions.deleteAllData()) || !(await store.finishSaving())) return;
     close();
     setQuery(null);
     showNotice("All data deleted");

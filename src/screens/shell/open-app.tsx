@@ -1,4 +1,4 @@
-import { Stack } from "expo-router";
+import { Stack, usePathname } from "expo-router";
 import { memo, useEffect } from "react";
 import { useStore } from "zustand";
 import { announce } from "@/platform/assistive";
@@ -11,29 +11,37 @@ import { PUSH_PRESENTATION } from "@/styles/stacking";
 import { CrashBoundary } from "./crash-boundary";
 import { Themed } from "./themed";
 
+function undoLastChange({ store, actions }: OpenBoard): boolean {
+  const { undo } = store.state.getState();
+  if (!undo) return false;
+  void actions.undo();
+  revealTask(undo.taskId ?? null);
+  announce("Undone");
+  return true;
+}
+
+/** In the editor, the key means the draft and must leave the board alone. */
+function UndoKey({ open }: { open: OpenBoard }) {
+  const isEditing = usePathname() === "/editor";
+  useEffect(
+    () => listenToKeys((key) => key === "Undo" && !isEditing && undoLastChange(open)),
+    [open, isEditing],
+  );
+  return null;
+}
+
 /** Tells the user of failed saves and offers Undo, until the returned function is called. */
-function reportChanges({ store, actions }: OpenBoard): () => void {
+function reportChanges(open: OpenBoard): () => void {
+  const undoAction = { label: "Undo", run: () => undoLastChange(open) };
   let undoToast: Toast | null = null;
-
-  function undoLastChange(): boolean {
-    const { undo } = store.state.getState();
-    if (!undo) return false;
-    void actions.undo();
-    revealTask(undo.taskId ?? null);
-    announce("Undone");
-    return true;
-  }
-
-  const stopListening = listenToKeys((key) => key === "Undo" && undoLastChange());
-  const unsubscribe = store.state.subscribe(({ undo, failure }, before) => {
+  const unsubscribe = open.store.state.subscribe(({ undo, failure }, before) => {
     if (failure && failure !== before.failure) showProblem(failure.message);
     if (undo === before.undo) return;
     dismissToast(undoToast);
-    undoToast = undo && showNotice(undo.message, { label: "Undo", run: undoLastChange });
+    undoToast = undo && showNotice(undo.message, undoAction);
   });
 
   return () => {
-    stopListening();
     unsubscribe();
     dismissToast(undoToast);
   };
@@ -54,6 +62,7 @@ export function OpenApp({ open }: { open: OpenBoard }) {
     <OpenBoardContext value={open}>
       <Themed choice={theme}>
         <Routes />
+        <UndoKey open={open} />
       </Themed>
     </OpenBoardContext>
   );

@@ -4,6 +4,7 @@ import Settings from "lucide-react-native/icons/settings";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Coverable } from "@/components/screen";
 import { Icon } from "@/components/ui/icon";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
@@ -55,7 +56,11 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabScreens() {
-  return <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }} />;
+  return (
+    <Coverable>
+      <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }} />
+    </Coverable>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -64,6 +64,7 @@ function TaskDetail({ task, onDelete }: { task: Task; onDelete: () => void }) {
         <ButtonPair>
           <Button
             label="Duplicate"
+            ignoresDoubleTap
             glyph={Copy}
             isBusy={running !== null}
             onPress={() => void run("duplicate", duplicate)}

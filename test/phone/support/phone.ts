@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
-import { Dimensions } from "react-native";
+import { AppState, Dimensions } from "react-native";
 import { allTasks } from "@/domain/board";
 import { deviceStorage } from "@/platform/device-storage";
 import { useToasts } from "@/stores/toasts";
@@ -37,12 +37,18 @@ export async function open(board, { path = "/", size = PHONE } = {}) {
   await pass();
 }
 
+export function changeAppState(state) {
+  return act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
+  );
+}
+
 export const control = (name, role = "button") => screen.getAllByRole(role, { name }).at(-1);
 export const column = (status) => within(screen.getByTestId(`column-${status}`));
 export const progress = () => screen.getByTestId("board-progress");
 
 export async function press(name, role) {
-  fireEvent.press(control(name, role));
+  fireEvent.press(control(name, role), { nativeEvent: {} });
   await pass();
 }
 

@@ -58,6 +58,7 @@ const useStyles = plainStyles((colors) => ({
   spacer: { flex: 1 },
   card: {
     width: DIALOG_WIDTH,
+    maxWidth: "94%",
     flexShrink: 1,
     paddingTop: SPACE.lg,
     borderRadius: RADIUS.sheet,

@@ -62,7 +62,7 @@ export function ConfirmPage({ confirm, cancelLabel = "Cancel", onCancel, ...page
   const footer = (
     <ButtonPair>
       <Button label={cancelLabel} onPress={onCancel} />
-      <Button kind="danger" testID="confirm" {...confirm} />
+      <Button kind="danger" ignoresDoubleTap testID="confirm" {...confirm} />
     </ButtonPair>
   );
   return <SheetPage {...page} footer={footer} />;

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetToasts } from "@/components/ui/toasts";
 import { useViewport } from "@/hooks/use-viewport";
 import { rememberFocus } from "@/platform/assistive";
+import { interceptBack } from "@/platform/page-exit";
 import { coverToasts } from "@/stores/toasts";
 import { DialogFrame, type Anchor } from "./dialog-frame";
 import { DrawerFrame } from "./drawer-frame";
@@ -29,7 +30,10 @@ export function Sheet({ children, onDismiss, onGone, anchor }: Props) {
 
   // A drawer keeps its last page while it slides away; a card just goes.
   const [lastPage, setLastPage] = useState<ReactElement | null>(null);
-  const page = children || (isWide ? null : lastPage);
+  // A rotation must not swap the frame, which would empty a form inside it.
+  const [isCard, setIsCard] = useState(isWide);
+  if (!lastPage && isCard !== isWide) setIsCard(isWide);
+  const page = children || (isCard ? null : lastPage);
   if (page !== lastPage) setLastPage(page);
 
   const isShowing = page !== null;
@@ -45,6 +49,10 @@ export function Sheet({ children, onDismiss, onGone, anchor }: Props) {
       reportGone();
     };
   }, [restoreFocus]);
+
+  const isOpen = Boolean(children);
+  const dismiss = useEffectEvent(onDismiss);
+  useEffect(() => (isOpen ? interceptBack(() => dismiss()) : undefined), [isOpen]);
 
   if (!page) return null;
   return (
@@ -63,8 +71,8 @@ export function Sheet({ children, onDismiss, onGone, anchor }: Props) {
           onAccessibilityEscape={onDismiss}
           style={styles.fill}
         >
-          {isWide ? (
-            <DialogFrame anchor={anchor} onDismiss={onDismiss}>
+          {isCard ? (
+            <DialogFrame anchor={isWide ? anchor : undefined} onDismiss={onDismiss}>
               {page}
             </DialogFrame>
           ) : (

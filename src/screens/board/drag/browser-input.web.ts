@@ -1,10 +1,15 @@
 import type { DragMachine } from "./machine";
+import type { PointerSteering } from "./pointer-steering";
 import { heldDrag } from "./state";
 
 const AXIS_SLOP = 6;
 
 /** Stops the browser from scrolling, cancelling or clicking with a pointer that the board is using. */
-export function tameBrowserInput(stage: HTMLElement, machine: DragMachine): () => void {
+export function tameBrowserInput(
+  stage: HTMLElement,
+  machine: DragMachine,
+  pointer: PointerSteering,
+): () => void {
   const listeners = new AbortController();
   const options = { capture: true, passive: false, signal: listeners.signal };
   let down: PointerEvent | null = null;
@@ -32,6 +37,11 @@ export function tameBrowserInput(stage: HTMLElement, machine: DragMachine): () =
     use = "undecided";
   }
 
+  /** A touch on a coasting list stays the browser's, which would cancel a drag at its first move. */
+  function onTouchStart(event: TouchEvent): void {
+    if (!event.cancelable) pointer.decline();
+  }
+
   function onPointerEnd(event: PointerEvent): void {
     if (event.isPrimary) down = null;
   }
@@ -50,6 +60,7 @@ export function tameBrowserInput(stage: HTMLElement, machine: DragMachine): () =
   const isHandOver = (event: PointerEvent) => use === "drag" && event.target !== stage;
 
   stage.addEventListener("pointerdown", onPointerDown, options);
+  stage.addEventListener("touchstart", onTouchStart, options);
   stage.addEventListener("touchmove", onTouchMove, options);
   stage.addEventListener("click", swallowIf(endsADrag), options);
   stage.addEventListener("contextmenu", swallowIf(isLongPress), options);

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
+import { clamp, useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
 import { useShallow } from "zustand/react/shallow";
 import { AnimatedView } from "@/components/ui/animated-view";
 import { CardFace, useCardStyles } from "@/screens/board/card-face";
@@ -24,11 +24,14 @@ function FloatingCard({ task, origin, grip, isLifted, width }: Props) {
   const styles = useStyles();
   const { x, y, raised, shrunk, opacity } = useControls().machine.motion.values;
   const tilt = useReducedMotion() ? 0 : TILT_DEGREES;
+  // How far a shrunk card can travel and stay whole on the screen.
+  const leftmost = -grip.x * (1 - SHRUNK_SCALE);
+  const rightmost = (width - grip.x) * (1 - SHRUNK_SCALE);
 
   const travel = useAnimatedStyle(() => ({
     opacity: opacity.get(),
     transform: [
-      { translateX: x.get() },
+      { translateX: x.get() + shrunk.get() * (clamp(x.get(), leftmost, rightmost) - x.get()) },
       { translateY: y.get() + shrunk.get() * (SHRUNK_DROP + grip.y * SHRUNK_SCALE) },
     ],
   }));

@@ -80,6 +80,7 @@ export type PointerSteering = ReturnType<typeof createPointerSteering>;
 /** Steers a drag with a finger or a mouse. */
 export function createPointerSteering(machine: DragMachine, openMenu: (task: Task) => void) {
   let press: { start: Point; pointer: Point; hasMoved: boolean } | null = null;
+  let isDeclined = false;
   let primeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function aim(): void {
@@ -100,11 +101,17 @@ export function createPointerSteering(machine: DragMachine, openMenu: (task: Tas
       clearTimeout(primeTimer);
       if (point) primeTimer = setTimeout(() => prime(spotAt(machine, point)), PRIME_AFTER_MS);
       else prime(null);
+      isDeclined &&= point !== null;
+    },
+
+    /** The touch that is down will lift nothing. */
+    decline(): void {
+      isDeclined = true;
     },
 
     press(start: Point, hasMoved: boolean): void {
       const spot = spotAt(machine, start);
-      if (!spot || machine.held()) return;
+      if (!spot || isDeclined || machine.held()) return;
 
       machine.lift(spot, start);
       haptics.tap();

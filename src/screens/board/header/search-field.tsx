@@ -1,7 +1,8 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { Input } from "@/components/ui/text-field";
 import { allTasks } from "@/domain/board";
 import { searchableText } from "@/domain/search";
+import { rememberFocus } from "@/platform/assistive";
 import { useOpenBoard } from "@/stores/board-context";
 import { setQuery, useBoardView } from "@/stores/board-view";
 
@@ -22,6 +23,8 @@ function usePreparedSearch(): void {
 
 export function SearchField() {
   usePreparedSearch();
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
   return (
     <Input
       label="Search tasks"

@@ -30,6 +30,7 @@ function ThemeToggle() {
   return (
     <IconButton
       label="Toggle theme"
+      ignoresDoubleTap
       glyph={isDark ? Sun : Moon}
       onPress={() => void actions.changeSettings({ theme: isDark ? "light" : "dark" })}
     />
