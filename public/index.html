@@ -50,7 +50,7 @@
         outline: 2px solid var(--colors-brand);
         outline-offset: -2px;
       }
-      .tappable:focus-visible {
+      [data-hover-shades="self"]:focus-visible {
         box-shadow: inset 0 0 0 4px var(--colors-card);
       }
       #sheet-heading:focus-visible,
@@ -58,14 +58,10 @@
       textarea:focus-visible {
         outline: none;
       }
-      .tappable:active,
-      .tappable-around:active {
-        opacity: 0.6;
-      }
       /* A finger would leave the hover behind on whatever it touched last. */
       @media (hover: hover) {
-        .tappable:hover,
-        .tappable-around:hover > * {
+        [data-hover-shades="self"]:hover,
+        [data-hover-shades="child"]:hover > * {
           background-image: linear-gradient(var(--colors-hover), var(--colors-hover));
         }
       }

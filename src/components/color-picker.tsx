@@ -1,8 +1,8 @@
 import Ban from "lucide-react-native/icons/ban";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { colorName, SWATCHES } from "@/domain/colors";
+import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
 import { ColorDot } from "./ui/color-dot";
 import { Icon } from "./ui/icon";
@@ -17,6 +17,7 @@ interface SwatchProps {
 }
 
 function Swatch({ label, isChosen, ...rest }: SwatchProps) {
+  const styles = useStyles();
   return (
     <Tappable
       role="radio"
@@ -36,6 +37,7 @@ interface Props {
 }
 
 export function ColorPicker({ value, onChange, onClear }: Props) {
+  const styles = useStyles();
   // A restored color that is no preset stays on offer after another one is tried.
   const [colors] = useState(() => [
     ...new Set([...Object.values(SWATCHES), ...(value ? [value] : [])]),
@@ -63,7 +65,7 @@ export function ColorPicker({ value, onChange, onClear }: Props) {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const useStyles = plainStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
   swatch: {
     width: TOUCH_TARGET,
@@ -72,5 +74,5 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: "center",
     borderRadius: RADIUS.round,
   },
-  chosen: { borderWidth: 2, borderColor: theme.colors.brand },
+  chosen: { borderWidth: 2, borderColor: colors.brand },
 }));

@@ -4,7 +4,7 @@ import type { Palette } from "./themes";
 
 /**
  * Themed styles that bypass Unistyles' tracking, as a hook. Animated views need them, since both
- * libraries would write to one native node. So do text and cards, which render by the hundred.
+ * libraries would write to one native node. So do cards and controls, which render by the dozen.
  */
 export function plainStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,

@@ -3,6 +3,7 @@ import type { KeyboardEvent, MouseEvent } from "react";
 // Props that react-native-web adds. A phone ignores them.
 declare module "react-native" {
   interface ViewProps {
+    dataSet?: Record<string, string>;
     inert?: boolean;
     "aria-level"?: number;
     onContextMenu?: (event: MouseEvent) => void;

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
-import { choiceStyles } from "@/components/ui/choice-styles";
+import { useChoiceStyles } from "@/components/ui/choice-styles";
 import { ConfirmPage } from "@/components/ui/sheet/page";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import type { Backup } from "@/domain/backup/read";
 import type { MergePlan } from "@/domain/backup/restore";
 import type { Board } from "@/domain/board";
+import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE } from "@/styles/tokens";
 import { describeBackup, describeMending, describeMerge, describeReplace } from "./summaries";
 
@@ -23,6 +23,8 @@ interface OptionProps {
 }
 
 function Option({ method, chosen, summary, onChoose, children }: OptionProps) {
+  const styles = useStyles();
+  const choiceStyles = useChoiceStyles();
   const isChosen = method === chosen;
   return (
     <View style={[styles.option, isChosen ? choiceStyles.chosen : choiceStyles.idle]}>
@@ -58,6 +60,7 @@ interface Props {
 }
 
 export function PreviewPage(props: Props) {
+  const styles = useStyles();
   const { backup, device, plan, chosen, isBusy, onChoose, onSeeChanges, onRestore, onCancel } =
     props;
   const mending = describeMending(backup);
@@ -96,7 +99,7 @@ export function PreviewPage(props: Props) {
 
 const RADIO_SIZE = 20;
 
-const styles = StyleSheet.create((theme) => ({
+const useStyles = plainStyles((colors) => ({
   options: { gap: SPACE.xs },
   option: { overflow: "hidden", borderRadius: RADIUS.control },
   choice: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.md },
@@ -105,9 +108,9 @@ const styles = StyleSheet.create((theme) => ({
     height: RADIO_SIZE,
     borderRadius: RADIUS.round,
     borderWidth: 1,
-    borderColor: theme.colors.edge,
+    borderColor: colors.edge,
   },
-  radioOn: { borderWidth: 6, borderColor: theme.colors.brand },
+  radioOn: { borderWidth: 6, borderColor: colors.brand },
   words: { flex: 1 },
   link: { alignSelf: "flex-start", marginTop: -SPACE.lg, marginLeft: RADIO_SIZE + SPACE.md },
 }));

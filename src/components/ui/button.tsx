@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { useViewport } from "@/hooks/use-viewport";
+import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
 import { Icon } from "./icon";
 import { Spinner } from "./spinner";
@@ -29,6 +29,7 @@ export interface ButtonProps {
 }
 
 export function Button({ label, kind = "outline", glyph, isBusy = false, ...rest }: ButtonProps) {
+  const styles = useStyles();
   const tone = LABEL_TONES[kind];
   return (
     <Tappable
@@ -48,6 +49,7 @@ export function Button({ label, kind = "outline", glyph, isBusy = false, ...rest
 
 /** Two buttons of equal width, stacked when text is large. */
 export function ButtonPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
+  const styles = useStyles();
   const { hasLargeText } = useViewport();
   const cell = !hasLargeText && styles.half;
   return (
@@ -58,7 +60,7 @@ export function ButtonPair({ children: [first, second] }: { children: [ReactNode
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const useStyles = plainStyles((colors) => ({
   button: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -70,9 +72,9 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.control,
   },
-  primary: { backgroundColor: theme.colors.brand },
-  danger: { backgroundColor: theme.colors.danger, paddingHorizontal: 2 },
-  outline: { backgroundColor: theme.colors.card, borderWidth: 1, borderColor: theme.colors.line },
+  primary: { backgroundColor: colors.brand },
+  danger: { backgroundColor: colors.danger, paddingHorizontal: 2 },
+  outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
   link: { paddingHorizontal: SPACE.md },
   quiet: { paddingHorizontal: SPACE.md },
   pair: { gap: SPACE.sm },

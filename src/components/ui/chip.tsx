@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
-import { choiceStyles } from "./choice-styles";
+import { useChoiceStyles } from "./choice-styles";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
 
@@ -17,10 +16,12 @@ interface Props extends Pick<ViewProps, "onLayout" | "aria-label"> {
 }
 
 export function Chip({ label, isChosen = false, isIconOnly, leading, trailing, ...rest }: Props) {
+  const choiceStyles = useChoiceStyles();
   return (
     <Tappable
       aria-label={label}
       aria-checked={rest.role === "button" ? undefined : isChosen}
+      dataSet={{ hoverShades: "child" }}
       style={styles.target}
       {...rest}
     >
@@ -44,7 +45,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: SPACE.xxs,
     borderRadius: RADIUS.round,
-    _web: { _classNames: "tappable-around" },
   },
   pill: {
     minHeight: 34,

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native-unistyles";
+import { plainStyles } from "@/styles/plain-styles";
 
 /** The frame of anything that can be chosen. */
-export const choiceStyles = StyleSheet.create((theme) => ({
-  idle: { borderWidth: 1, borderColor: theme.colors.line, backgroundColor: theme.colors.card },
-  chosen: { borderWidth: 1, borderColor: theme.colors.brand, backgroundColor: theme.colors.tint },
+export const useChoiceStyles = plainStyles((colors) => ({
+  idle: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  chosen: { borderWidth: 1, borderColor: colors.brand, backgroundColor: colors.tint },
 }));

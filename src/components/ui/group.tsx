@@ -1,6 +1,6 @@
 import { Children, isValidElement, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE } from "@/styles/tokens";
 
 interface Props extends Pick<ViewProps, "role" | "aria-label"> {
@@ -9,6 +9,7 @@ interface Props extends Pick<ViewProps, "role" | "aria-label"> {
 
 /** Rows inside one border, with a line between each two. */
 export function Group({ children, ...rest }: Props) {
+  const styles = useStyles();
   return (
     <View style={styles.frame} {...rest}>
       {Children.toArray(children)
@@ -24,17 +25,18 @@ export function Group({ children, ...rest }: Props) {
 
 /** Free content inside a group's border. */
 export function Panel({ style, ...rest }: ViewProps) {
+  const styles = useStyles();
   return <View style={[styles.frame, styles.panel, style]} {...rest} />;
 }
 
-const styles = StyleSheet.create((theme) => ({
+const useStyles = plainStyles((colors) => ({
   frame: {
     overflow: "hidden",
     borderRadius: RADIUS.group,
     borderWidth: 1,
-    borderColor: theme.colors.line,
-    backgroundColor: theme.colors.card,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
   },
-  divided: { borderTopWidth: 1, borderTopColor: theme.colors.line },
+  divided: { borderTopWidth: 1, borderTopColor: colors.line },
   panel: { padding: SPACE.lg, gap: SPACE.sm },
 }));

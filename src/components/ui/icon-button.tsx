@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet } from "react-native";
 import { RADIUS, TOUCH_TARGET } from "@/styles/tokens";
 import { Icon, type IconLook } from "./icon";
 import { Tappable } from "./tappable";

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/styles/tokens";
 import { Text } from "./text";
 

@@ -1,12 +1,11 @@
 import {
   Pressable,
+  StyleSheet,
   type PressableProps,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { PRESSED_STYLE } from "@/styles/press-feedback";
 import { noteTap } from "./double-tap";
 
 interface Props extends Omit<PressableProps, "style" | "role" | "onPress"> {
@@ -21,11 +20,8 @@ interface Props extends Omit<PressableProps, "style" | "role" | "onPress"> {
 export function Tappable({ style, onPress, ignoresDoubleTap, ...rest }: Props) {
   return (
     <Pressable
-      style={({ pressed }) => [
-        rest.disabled ? styles.disabled : styles.enabled,
-        style,
-        pressed && PRESSED_STYLE,
-      ]}
+      dataSet={{ hoverShades: "self" }}
+      style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && styles.pressed]}
       onPress={(event) => {
         if (!(noteTap(event) && ignoresDoubleTap)) onPress();
       }}
@@ -35,10 +31,6 @@ export function Tappable({ style, onPress, ignoresDoubleTap, ...rest }: Props) {
 }
 
 const styles = StyleSheet.create({
-  enabled: {
-    _web: {
-      _classNames: "tappable",
-    },
-  },
+  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

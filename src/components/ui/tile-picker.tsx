@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, View } from "react-native";
 import { useViewport } from "@/hooks/use-viewport";
 import { RADIUS, READING_WIDTH, SPACE, TOUCH_TARGET } from "@/styles/tokens";
-import { choiceStyles } from "./choice-styles";
+import { useChoiceStyles } from "./choice-styles";
 import { Section } from "./section";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
@@ -31,6 +30,7 @@ function tilesPerRow(count: number, fitting: number): number {
 
 /** One choice among a few, as an even grid of tiles. */
 export function TilePicker<Value>(props: Props<Value>) {
+  const choiceStyles = useChoiceStyles();
   const { label, options, value, onChange, labelOf, renderMark, markPlace, minTileWidth } = props;
   const { width, textScale } = useViewport();
   const room = Math.min(width, READING_WIDTH) - 2 * SPACE.lg + SPACE.xs;
@@ -38,6 +38,11 @@ export function TilePicker<Value>(props: Props<Value>) {
     options.length,
     Math.floor(room / (minTileWidth * textScale + SPACE.xs)),
   );
+  // Too wide for one more to fit, then grown to fill the row.
+  const shape = {
+    flexBasis: `${100 / (perRow + 1)}%`,
+    flexDirection: DIRECTIONS[markPlace],
+  } as const;
 
   return (
     <Section label={label}>
@@ -50,10 +55,7 @@ export function TilePicker<Value>(props: Props<Value>) {
             aria-label={labelOf(option)}
             aria-checked={option === value}
             onPress={() => onChange(option)}
-            style={[
-              styles.tile(perRow, markPlace),
-              option === value ? choiceStyles.chosen : choiceStyles.idle,
-            ]}
+            style={[styles.tile, shape, option === value ? choiceStyles.chosen : choiceStyles.idle]}
           >
             {renderMark(option)}
             <Text
@@ -71,17 +73,14 @@ export function TilePicker<Value>(props: Props<Value>) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
-  tile: (perRow: number, markPlace: keyof typeof DIRECTIONS) => ({
-    // Too wide for one more to fit, then grown to fill the row.
-    flexBasis: `${100 / (perRow + 1)}%`,
+  tile: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,
-    flexDirection: DIRECTIONS[markPlace],
     alignItems: "center",
     justifyContent: "center",
     columnGap: SPACE.xs,
     rowGap: SPACE.xxs,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
-  }),
+  },
 });

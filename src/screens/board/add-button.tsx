@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { memo } from "react";
-import { StyleSheet } from "react-native-unistyles";
 import { EasingView } from "@/components/ui/easing-view";
 import { Icon } from "@/components/ui/icon";
 import { Tappable } from "@/components/ui/tappable";
 import { DURATION, useEasing } from "@/styles/motion";
+import { plainStyles } from "@/styles/plain-styles";
 import { FLOATING_SHADOW } from "@/styles/themes";
 import { RADIUS, SPACE } from "@/styles/tokens";
 import { useDragState } from "./controls";
@@ -15,6 +15,7 @@ import { heldDrag } from "./drag/state";
 const CORNER = { position: "absolute", right: SPACE.lg, bottom: SPACE.lg } as const;
 
 const Face = memo(function Face() {
+  const styles = useStyles();
   return (
     <Tappable
       role="button"
@@ -40,14 +41,14 @@ export function AddButton() {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const useStyles = plainStyles((colors) => ({
   button: {
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.column,
-    backgroundColor: theme.colors.brand,
+    backgroundColor: colors.brand,
     boxShadow: FLOATING_SHADOW,
   },
 }));

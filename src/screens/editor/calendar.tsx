@@ -6,13 +6,13 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/components/ui/icon-button";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { fullDayLabel, monthLabel, weekdayInitial } from "@/domain/date-labels";
 import { dayOf } from "@/domain/days";
 import { firstWeekday } from "@/platform/first-weekday";
+import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
 
 /** Always six weeks, so the sheet keeps its height from month to month. */
@@ -30,6 +30,7 @@ interface Props {
 }
 
 export function Calendar({ value, today, onPick }: Props) {
+  const styles = useStyles();
   const [month, setMonth] = useState(() => startOfMonth(parseISO(value ?? today)));
   const weeks = weeksAround(month);
   const isInMonth = (day: string) => day.startsWith(dayOf(month).slice(0, -2));
@@ -87,7 +88,7 @@ export function Calendar({ value, today, onPick }: Props) {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const useStyles = plainStyles((colors) => ({
   week: { flexDirection: "row", alignItems: "center" },
   initials: { paddingVertical: SPACE.sm },
   cell: {
@@ -97,6 +98,6 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: "center",
     borderRadius: RADIUS.control,
   },
-  today: { backgroundColor: theme.colors.tint },
-  chosen: { backgroundColor: theme.colors.brand },
+  today: { backgroundColor: colors.tint },
+  chosen: { backgroundColor: colors.brand },
 }));

@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import CalendarGlyph from "lucide-react-native/icons/calendar";
 import { useState } from "react";
-import { Keyboard, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { ColorDot } from "@/components/ui/color-dot";
 import { Icon } from "@/components/ui/icon";

@@ -3,12 +3,12 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import Settings from "lucide-react-native/icons/settings";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { Coverable } from "@/components/screen";
 import { Icon } from "@/components/ui/icon";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
 import { useViewport } from "@/hooks/use-viewport";
+import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
 
 const TABS = [
@@ -18,6 +18,7 @@ const TABS = [
 ];
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
   const { isShort } = useViewport();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -63,11 +64,11 @@ export function TabScreens() {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const useStyles = plainStyles((colors) => ({
   bar: {
     borderTopWidth: 1,
-    borderTopColor: theme.colors.line,
-    backgroundColor: theme.colors.canvas,
+    borderTopColor: colors.line,
+    backgroundColor: colors.canvas,
   },
   tabs: { flexDirection: "row", alignSelf: "center", width: "100%", maxWidth: 480 },
   tab: {

@@ -1,1 +1,0 @@
-export const PRESSED_STYLE = undefined;
