@@ -1,4 +1,4 @@
-import { Easing, useReducedMotion, withTiming, type SharedValue } from "react-native-reanimated";
+import { useReducedMotion, withTiming, type SharedValue } from "react-native-reanimated";
 
 export const DURATION = { lift: 120, slide: 180, settle: 200, page: 240 } as const;
 
@@ -12,10 +12,14 @@ export function useEasing(property: "transform" | "opacity" | "width", duration:
   return useReducedMotion() ? undefined : transition;
 }
 
-export const EASE_OUT = Easing.out(Easing.cubic);
+/** A browser's first frame can be stamped before the start, which would jerk the motion backwards. */
+export function easeOut(progress: number): number {
+  "worklet";
+  return 1 - (1 - Math.max(0, progress)) ** 3;
+}
 
 /** Jumps straight there when the system asks for reduced motion. */
 export function easeTo(value: SharedValue<number>, to: number, duration: number): void {
   "worklet";
-  value.set(withTiming(to, { duration, easing: EASE_OUT }));
+  value.set(withTiming(to, { duration, easing: easeOut }));
 }

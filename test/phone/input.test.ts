@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { deviceStorage } from "@/platform/device-storage";
+import { easeOut } from "@/styles/motion";
 import { boardOf, column, idsOf } from "@test/builders";
 import { carry, drag, row, swipe } from "./support/finger";
 import { changeAppState, control, open, pass, press, stored, type } from "./support/phone";
@@ -101,4 +102,8 @@ test("a screen reader moves a card, hears where it went, and keeps its Undo", as
   }
   await press("Undo");
   expect(await storedIds("backlog")).toBe("A B C D");
+});
+
+test("a motion never starts backwards", () => {
+  expect([-0.1, 0, 0.5, 1].map(easeOut)).toEqual([0, 0, 0.875, 1]);
 });

@@ -14,7 +14,7 @@ import { useAnimatedStyle, useSharedValue, type SharedValue } from "react-native
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AnimatedView } from "@/components/ui/animated-view";
 import { useViewport } from "@/hooks/use-viewport";
-import { DURATION, EASE_OUT } from "@/styles/motion";
+import { DURATION, easeOut } from "@/styles/motion";
 import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE } from "@/styles/tokens";
 import { Backdrop } from "./backdrop";
@@ -26,7 +26,7 @@ interface Props {
   children: ReactNode;
 }
 
-const SLIDE = { duration: DURATION.settle, easing: EASE_OUT };
+const SLIDE = { duration: DURATION.settle, easing: easeOut };
 
 interface DrawerProps {
   ref: Ref<BottomSheet>;
