@@ -1,7 +1,16 @@
 import ts from "typescript";
 
 /** Library functions that exist on the UI thread. Check the library's source before adding one. */
-const ON_THE_UI_THREAD = ["get", "set", "withTiming", "clamp", "scheduleOnRN", "activate"];
+const ON_THE_UI_THREAD = [
+  "get",
+  "set",
+  "withTiming",
+  "clamp",
+  "scheduleOnRN",
+  "activate",
+  "fail",
+  "end",
+];
 const HOOKS_THAT_TAKE_A_WORKLET = /^(useAnimated\w+|useDerivedValue|useFrameCallback)$/;
 
 function descendantsOf(node, found = []) {
