@@ -17,6 +17,13 @@ const utf8 = new TextEncoder();
 /** What a task adds to a JSON array in UTF-8, its comma included. */
 export const bytesOf = remembering((task: Task) => jsonBytes(task) + 1);
 
+const WIDEST_PLACE = {
+  status: "in_progress",
+  order: -0.0000012345678901234567,
+  completedAt: new Date(0),
+};
+const bytesWhereverMoved = remembering((task: Task) => jsonBytes({ ...task, ...WIDEST_PLACE }) + 1);
+
 export function jsonBytes(value: object): number {
   return utf8.encode(JSON.stringify(value)).length;
 }
@@ -33,17 +40,19 @@ const mostBytesOf = remembering((column: Column) => {
 const LEAST_TASK_BYTES = 200;
 
 /** Whether the tasks, as a JSON array, stay under a number of bytes. */
-export function fitsIn(columns: Columns, limit: number): boolean {
+export function fitsIn(columns: Columns, limit: number, sizeOf = bytesOf): boolean {
   if (countTasks(columns) * LEAST_TASK_BYTES >= limit) return false;
   if (STATUSES.reduce((sum, status) => sum + mostBytesOf(columns[status]), 0) < limit) return true;
   let total = 0;
-  return allTasks(columns).every((task) => (total += bytesOf(task)) < limit);
+  return allTasks(columns).every((task) => (total += sizeOf(task)) < limit);
 }
 
-/** Why a board could not be backed up and restored, or null when it can. */
+/** Why a board could not be backed up and restored, or null when it can. No move changes that. */
 export function brokenLimit({ columns, types }: Board): string | null {
   if (types.length > MAX_TYPES) return TYPES_LIMIT;
   if (countTasks(columns) > MAX_TASKS)
     return `A board holds ${formatCount(MAX_TASKS)} tasks at most`;
-  return fitsIn(columns, MAX_TASKS_BYTES) ? null : `A board holds ${MAX_FILE_MEGABYTES} MB at most`;
+  return fitsIn(columns, MAX_TASKS_BYTES, bytesWhereverMoved)
+    ? null
+    : `A board holds ${MAX_FILE_MEGABYTES} MB at most`;
 }

@@ -9,7 +9,7 @@ import {
   type Journal,
   type Values,
 } from "./journal";
-import { partKeySchema, splitIntoParts, type Part } from "./parts";
+import { partKeySchema, splitIntoParts, writeParts, type Part } from "./parts";
 import { partKeysIn, readBoard, readEverything, readValues } from "./read";
 import type { Storage } from "./storage";
 
@@ -82,7 +82,7 @@ export function createBoardStorage(storage: Storage) {
     if (added.length > 0) {
       // Storage cannot list its keys, so note these first or a crash would strand them.
       await writeJournal(storage, { values: {}, discard: added.map((part) => part.key) });
-      for (const part of added) await storage.setItem(part.key, JSON.stringify(part.tasks));
+      await writeParts(storage, added);
     }
     const journal = { values, discard: dropped.map((part) => part.key) };
     await writeJournal(storage, journal);

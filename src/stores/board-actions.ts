@@ -17,26 +17,29 @@ import type { BoardStore } from "./board-store";
 export type BoardActions = ReturnType<typeof createBoardActions>;
 
 /** Each action resolves once its change is saved: to true or the new id, else to false or null. */
-export function createBoardActions({ state, commit }: BoardStore, { files, now, newId }: Services) {
+export function createBoardActions(
+  { state, commit, grow }: BoardStore,
+  { files, now, newId }: Services,
+) {
   const current = () => state.getState().board;
 
-  function commitUndoable(next: Board, message: string, taskId?: string) {
+  function offerUndo(message: string, taskId?: string) {
     const before = current();
-    return commit(next, { message, taskId, revert: () => before });
+    return { message, taskId, revert: () => before };
   }
 
   return {
     async createTask(draft: TaskDraft) {
       const id = newId();
-      return (await commit(createTask(current(), id, draft, now()))) ? id : null;
+      return (await grow(createTask(current(), id, draft, now()))) ? id : null;
     },
 
     async duplicateTask(id: string) {
       const copyId = newId();
-      return (await commit(duplicateTask(current(), id, copyId, now()))) ? copyId : null;
+      return (await grow(duplicateTask(current(), id, copyId, now()))) ? copyId : null;
     },
 
-    editTask: (id: string, draft: TaskDraft) => commit(editTask(current(), id, draft, now())),
+    editTask: (id: string, draft: TaskDraft) => grow(editTask(current(), id, draft, now())),
 
     moveTask(id: string, destination: Destination) {
       const before = current();
@@ -50,7 +53,7 @@ export function createBoardActions({ state, commit }: BoardStore, { files, now, 
       });
     },
 
-    deleteTask: (id: string) => commitUndoable(deleteTask(current(), id), "Task deleted", id),
+    deleteTask: (id: string) => commit(deleteTask(current(), id), offerUndo("Task deleted", id)),
 
     addType: (draft: TypeDraft) => commit(addType(current(), newId(), draft)),
 
@@ -58,10 +61,10 @@ export function createBoardActions({ state, commit }: BoardStore, { files, now, 
 
     deleteType(id: string, heirId: string) {
       const { name } = resolveType(current().types, id);
-      return commitUndoable(deleteType(current(), id, heirId), `Deleted “${name}”`);
+      return grow(deleteType(current(), id, heirId), offerUndo(`Deleted “${name}”`));
     },
 
-    restore: (restored: Board) => commitUndoable(restored, "Backup restored"),
+    restore: (restored: Board) => grow(restored, offerUndo("Backup restored")),
 
     async deleteAllData() {
       files.clearCache();

@@ -30,20 +30,22 @@ export function createBoardStore(saved: Board, save: (board: Board) => Promise<v
     onFailure: (board) => state.setState({ board, undo: null, failure: { message: SAVE_FAILED } }),
   });
 
-  /** Shows `next` at once and saves it. Resolves to false if it was refused or rolled back. */
+  /** Shows `next` at once and saves it. Resolves to false if it was rolled back. */
   async function commit(next: Board, undo: UndoOffer | null = null): Promise<boolean> {
     if (next === state.getState().board) return true;
-    const refusal = brokenLimit(next);
-    if (refusal) {
-      state.setState({ failure: { message: refusal } });
-      return false;
-    }
     state.setState({ board: next, undo });
     return queue.push(next);
+  }
+
+  /** The same for a change that can make the board larger, which is refused past a limit. */
+  async function grow(next: Board, undo: UndoOffer | null = null): Promise<boolean> {
+    const refusal = brokenLimit(next);
+    if (refusal) state.setState({ failure: { message: refusal } });
+    return !refusal && commit(next, undo);
   }
 
   /** A change is saved once it is in the journal. This resolves to whether the old data is gone too. */
   const finishSaving = () => queue.push(state.getState().board);
 
-  return { state, commit, finishSaving, settled: queue.settled };
+  return { state, commit, grow, finishSaving, settled: queue.settled };
 }

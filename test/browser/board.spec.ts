@@ -155,3 +155,22 @@ test("on a phone, a search with no match in this column leads to the one that ha
   await app.button("See Completed").tap();
   await expect(app.card("X")).toBeInViewport({ ratio: 1 });
 });
+
+test("a column of thousands scrolls to its last card", async ({ app }) => {
+  await app.open(boardOf(longColumn("backlog", 2000)));
+  await app.scroller("backlog").evaluate(async (list) => {
+    while (!list.querySelector("[data-testid=card-t1999]")) {
+      list.scrollBy(0, 2000);
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  await expect(app.card("t1999")).toBeVisible();
+});
+
+test("Move to bottom follows the card to the end of thousands", async ({ app }) => {
+  await app.open(boardOf(longColumn("backlog", 2000)));
+  await app.openMenu("t0");
+  await app.choose("Move to bottom");
+  await expect(app.card("t0")).toBeInViewport({ ratio: 1 });
+  expect(await app.sequence("backlog")).toMatch(/t1999 t0$/);
+});

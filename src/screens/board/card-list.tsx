@@ -12,6 +12,7 @@ import { USUAL_ROW_SIZE } from "./drag/lane-list";
 import { ListFoot, ListHead } from "./drag/list-ends";
 import { SlidingRow } from "./drag/sliding-row";
 import { TaskCard } from "./task-card";
+import { useReachedTasks } from "./use-reached-tasks";
 
 /** The list draws half as far again ahead, so a row that slides into view is already there. */
 const DRAW_DISTANCE = 130;
@@ -50,12 +51,13 @@ export const CardList = memo(function CardList({ status, tasks, layout }: Props)
   const wanted = useStore(focus.store, (state) =>
     state.wanted?.status === status ? state.wanted : undefined,
   );
+  const wantedIndex = wanted ? tasks.indexOf(wanted) : -1;
+  const { reached, onRowReached } = useReachedTasks(tasks, wantedIndex);
   useEffect(() => {
-    const index = wanted ? tasks.indexOf(wanted) : -1;
-    if (index === -1) return;
+    if (wantedIndex === -1) return;
     // By the next frame the list has placed the change that put the card there.
-    requestAnimationFrame(() => machine.lanes[status].showRow(index, listClearance(layout)));
-  }, [wanted, tasks, machine, status, layout]);
+    requestAnimationFrame(() => machine.lanes[status].showRow(wantedIndex, listClearance(layout)));
+  }, [wantedIndex, machine, status, layout]);
 
   const steadyProps = useMemo(
     () => ({
@@ -63,14 +65,17 @@ export const CardList = memo(function CardList({ status, tasks, layout }: Props)
       contentContainerStyle: { paddingLeft: layout.cardInset, paddingRight: layout.cardInset },
       ListHeaderComponent: <ListHead status={status} />,
       ListFooterComponent: <ListFoot status={status} clearance={listClearance(layout)} />,
-      onFirstVisibleItemChanged: ({ index }: { index: number }) => focus.setTabStop(status, index),
+      onFirstVisibleItemChanged: ({ index }: { index: number }) => {
+        onRowReached(index);
+        focus.setTabStop(status, index);
+      },
     }),
-    [status, layout, focus],
+    [status, layout, focus, onRowReached],
   );
   return (
     <LegendList
       ref={machine.lanes[status].attach}
-      data={tasks}
+      data={reached}
       keyExtractor={idOf}
       renderItem={renderRow}
       recycleItems
