@@ -1,11 +1,11 @@
 import Ban from "lucide-react-native/icons/ban";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { colorName, SWATCHES } from "@/domain/colors";
 import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/styles/tokens";
 import { ColorDot } from "./ui/color-dot";
 import { Icon } from "./ui/icon";
+import { RadioGroup } from "./ui/radio-group";
 import { Section } from "./ui/section";
 import { Tappable } from "./ui/tappable";
 
@@ -44,7 +44,7 @@ export function ColorPicker({ value, onChange, onClear }: Props) {
   ]);
   return (
     <Section label="Color">
-      <View collapsable={false} role="radiogroup" aria-label="Color" style={styles.grid}>
+      <RadioGroup label="Color" style={styles.grid}>
         {onClear && (
           <Swatch label="No color" isChosen={value === null} onPress={onClear}>
             <Icon glyph={Ban} />
@@ -60,7 +60,7 @@ export function ColorPicker({ value, onChange, onClear }: Props) {
             <ColorDot color={color} size={32} />
           </Swatch>
         ))}
-      </View>
+      </RadioGroup>
     </Section>
   );
 }

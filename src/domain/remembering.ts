@@ -1,4 +1,4 @@
-/** Computes once for each task or column, which is sound because none is ever mutated. */
+/** Computes once for each input, which must never be mutated. */
 export function remembering<Input extends object, Result>(compute: (input: Input) => Result) {
   const known = new WeakMap<Input, Result>();
   return (input: Input): Result => {

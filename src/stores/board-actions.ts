@@ -18,11 +18,9 @@ export type BoardActions = ReturnType<typeof createBoardActions>;
 
 /** Each action resolves once its change is saved: to true or the new id, else to false or null. */
 export function createBoardActions(
-  { state, commit, grow }: BoardStore,
+  { state, current, commit, grow }: BoardStore,
   { files, now, newId }: Services,
 ) {
-  const current = () => state.getState().board;
-
   function offerUndo(message: string, taskId?: string) {
     const before = current();
     return { message, taskId, revert: () => before };

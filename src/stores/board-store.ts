@@ -24,6 +24,7 @@ export type BoardStore = ReturnType<typeof createBoardStore>;
 
 export function createBoardStore(saved: Board, save: (board: Board) => Promise<void>) {
   const state = createStore<BoardState>(() => ({ board: saved, undo: null, failure: null }));
+  const current = () => state.getState().board;
   const queue = createSaveQueue({
     saved,
     save,
@@ -32,7 +33,7 @@ export function createBoardStore(saved: Board, save: (board: Board) => Promise<v
 
   /** Shows `next` at once and saves it. Resolves to false if it was rolled back. */
   async function commit(next: Board, undo: UndoOffer | null = null): Promise<boolean> {
-    if (next === state.getState().board) return true;
+    if (next === current()) return true;
     state.setState({ board: next, undo });
     return queue.push(next);
   }
@@ -45,7 +46,7 @@ export function createBoardStore(saved: Board, save: (board: Board) => Promise<v
   }
 
   /** A change is saved once it is in the journal. This resolves to whether the old data is gone too. */
-  const finishSaving = () => queue.push(state.getState().board);
+  const finishSaving = () => queue.push(current());
 
-  return { state, commit, grow, finishSaving, settled: queue.settled };
+  return { state, current, commit, grow, finishSaving, settled: queue.settled };
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { remembering } from "@/domain/remembering";
 import { usePalette } from "./palette";
 import type { Palette } from "./themes";
 
@@ -9,11 +10,8 @@ import type { Palette } from "./themes";
 export function plainStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const sheets = new Map<Palette, Styles>();
+  const sheetFor = remembering((colors: Palette) => StyleSheet.create(build(colors)));
   return function useStyles() {
-    const colors = usePalette();
-    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
-    sheets.set(colors, sheet);
-    return sheet;
+    return sheetFor(usePalette());
   };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { useChoiceStyles } from "@/components/ui/choice-styles";
+import { RadioGroup } from "@/components/ui/radio-group";
 import { ConfirmPage } from "@/components/ui/sheet/page";
 import { Tappable } from "@/components/ui/tappable";
 import { Text } from "@/components/ui/text";
@@ -72,12 +73,7 @@ export function PreviewPage(props: Props) {
       confirm={{ kind: "primary", label: "Restore", isBusy, disabled, onPress: onRestore }}
       onCancel={onCancel}
     >
-      <View
-        collapsable={false}
-        role="radiogroup"
-        aria-label="How to restore"
-        style={styles.options}
-      >
+      <RadioGroup label="How to restore" style={styles.options}>
         <Option method="Merge" summary={describeMerge(plan)} chosen={chosen} onChoose={onChoose}>
           {plan.changes.length > 0 && !plan.refusal && (
             <View style={styles.link}>
@@ -91,7 +87,7 @@ export function PreviewPage(props: Props) {
           chosen={chosen}
           onChoose={onChoose}
         />
-      </View>
+      </RadioGroup>
       {mending !== "" && <Text tone="soft">{mending}</Text>}
     </ConfirmPage>
   );

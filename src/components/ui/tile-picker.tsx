@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useViewport } from "@/hooks/use-viewport";
 import { RADIUS, READING_WIDTH, SPACE, TOUCH_TARGET } from "@/styles/tokens";
 import { useChoiceStyles } from "./choice-styles";
+import { RadioGroup } from "./radio-group";
 import { Section } from "./section";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
@@ -46,7 +47,7 @@ export function TilePicker<Value>(props: Props<Value>) {
 
   return (
     <Section label={label}>
-      <View collapsable={false} role="radiogroup" aria-label={label} style={styles.grid}>
+      <RadioGroup label={label} style={styles.grid}>
         {options.map((option) => (
           <Tappable
             key={labelOf(option)}
@@ -66,7 +67,7 @@ export function TilePicker<Value>(props: Props<Value>) {
             </Text>
           </Tappable>
         ))}
-      </View>
+      </RadioGroup>
     </Section>
   );
 }

@@ -24,7 +24,7 @@ const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }) {
         {action && (
           <Tappable
             role="button"
-            style={ACTION}
+            style={styles.action}
             onPress={() => {
               dismiss();
               action.run();
@@ -86,15 +86,6 @@ const STACK = {
   paddingBottom: SPACE.xxs,
 } as const;
 
-const ACTION = {
-  minHeight: TOUCH_TARGET,
-  minWidth: TOUCH_TARGET,
-  maxWidth: "100%",
-  alignItems: "center",
-  justifyContent: "center",
-  borderRadius: RADIUS.badge,
-} as const;
-
 const useStyles = plainStyles((colors) => ({
   bar: {
     width: "100%",
@@ -114,4 +105,12 @@ const useStyles = plainStyles((colors) => ({
     columnGap: SPACE.sm,
   },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: "100%",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.badge,
+  },
 }));

@@ -10,11 +10,10 @@ export type CardCommands = ReturnType<typeof createCardCommands>;
 
 /** How the board moves a card, for the drag, the menu, the keyboard and screen readers alike. */
 export function createCardCommands({ store, actions }: OpenBoard) {
-  const board = () => store.state.getState().board;
-  const showing = () => showingOn(board()).columns;
+  const showing = () => showingOn(store.current()).columns;
 
   function explainSort(): void {
-    const sort = SORT_LABELS[sortOf(board())].toLowerCase();
+    const sort = SORT_LABELS[sortOf(store.current())].toLowerCase();
     showNotice(`Cards can't be reordered while sorted by ${sort}`, {
       label: "Use manual order",
       run: () => void actions.changeSettings({ boardSort: "manual" }),
@@ -22,12 +21,12 @@ export function createCardCommands({ store, actions }: OpenBoard) {
   }
 
   function move(task: Task, destination: Destination): void {
-    const before = board();
+    const before = store.current();
     const isReorder = destination.status === task.status && destination.place !== undefined;
     if (isReorder && sortOf(before) !== "manual") return explainSort();
 
     void actions.moveTask(task.id, destination);
-    const spot = board() !== before && spotOf(showing(), task.id);
+    const spot = store.current() !== before && spotOf(showing(), task.id);
     if (spot)
       announce(`Moved to ${positionLabel(spot.status, spot.index, showing()[spot.status].length)}`);
   }

@@ -53,7 +53,7 @@ const ColumnTab = memo(function ColumnTab({ status, padding, hasName, isStacked 
       aria-selected={isOpen}
       aria-label={countOf(count, `${STATUS_LABELS[status]} task`)}
       onPress={() => pager.goTo(status)}
-      style={TAB}
+      style={styles.tab}
     >
       <DropOutline status={status} isOpen={isOpen} />
       <View style={[styles.content, { paddingHorizontal: padding }]}>
@@ -129,10 +129,9 @@ export function ColumnTabs({ tabWidth, onLayout }: Props) {
   );
 }
 
-const TAB = { flex: 1, borderRadius: RADIUS.control };
-
 const useStyles = plainStyles((colors) => ({
   tabs: { overflow: "hidden", flexDirection: "row", paddingHorizontal: TABS_MARGIN },
+  tab: { flex: 1, borderRadius: RADIUS.control },
   highlight: {
     position: "absolute",
     top: 0,

@@ -17,7 +17,7 @@ export function Revealer() {
   useEffect(() => {
     if (id === null || !isOnScreen) return;
     revealTask(null);
-    if (focus.focusOn({ id }) || !findTask(store.state.getState().board.columns, id)) return;
+    if (focus.focusOn({ id }) || !findTask(store.current().columns, id)) return;
     showNotice("Saved, but the filter hides it", {
       label: "Clear filters",
       run() {

@@ -42,7 +42,7 @@ export function showingOn(board: Board): Showing {
 
 /** Renders again only when the selected value changes. */
 export function useShowing<Selected>(select: (showing: Showing) => Selected): Selected {
-  const { state } = useOpenBoard().store;
+  const { state, current } = useOpenBoard().store;
   const subscribe = useCallback(
     (onChange: () => void) => {
       const subscriptions = [state.subscribe(onChange), useBoardView.subscribe(onChange)];
@@ -50,7 +50,7 @@ export function useShowing<Selected>(select: (showing: Showing) => Selected): Se
     },
     [state],
   );
-  return useSyncExternalStore(subscribe, () => select(showingOn(state.getState().board)));
+  return useSyncExternalStore(subscribe, () => select(showingOn(current())));
 }
 
 export function spotOf(columns: Columns, id: string): Spot | undefined {

@@ -29,7 +29,7 @@ export function useLaneTasks(status: Status, isPaged: boolean) {
   }, [drawnView, view, tasks, pagesAway]);
 
   useLayoutEffect(() => {
-    if (drawnView) list.scrollBy(-Infinity);
+    if (drawnView) list.scrollToTop();
   }, [drawnView, list]);
 
   return drawn?.tasks;

@@ -29,7 +29,7 @@ export function useNewControls(layout: StageLayout) {
     const { move, showing, explainSort } = commands;
     const menu = createStore<OpenMenu | null>(() => null);
     const openMenu = (task: Task) => menu.setState({ task, isConfirming: false });
-    const scene = { ...showingOn(open.store.state.getState().board), layout };
+    const scene = { ...showingOn(open.store.current()), layout };
     const machine = createDragMachine(scene, {
       lanes: byStatus(createLaneList),
       motion,

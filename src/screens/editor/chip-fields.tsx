@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import CalendarGlyph from "lucide-react-native/icons/calendar";
 import { useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { ColorDot } from "@/components/ui/color-dot";
 import { Icon } from "@/components/ui/icon";
+import { RadioGroup } from "@/components/ui/radio-group";
 import { Section } from "@/components/ui/section";
 import { SheetPage } from "@/components/ui/sheet/page";
 import { Sheet } from "@/components/ui/sheet/sheet";
@@ -33,7 +34,7 @@ export function TypeField({ value, onChange }: FieldProps<string>) {
   );
   return (
     <Section label="Type" aside={manage}>
-      <View collapsable={false} role="radiogroup" aria-label="Type" style={styles.chips}>
+      <RadioGroup label="Type" style={styles.chips}>
         {types.map(({ id, name, color }) => (
           <Chip
             key={id}
@@ -44,7 +45,7 @@ export function TypeField({ value, onChange }: FieldProps<string>) {
             onPress={() => onChange(id)}
           />
         ))}
-      </View>
+      </RadioGroup>
     </Section>
   );
 }
@@ -58,7 +59,7 @@ export function DueDateField({ value, onChange }: FieldProps<string | null>) {
 
   return (
     <Section label="Due date">
-      <View collapsable={false} role="radiogroup" aria-label="Due date" style={styles.chips}>
+      <RadioGroup label="Due date" style={styles.chips}>
         {shortcuts.map((day) => (
           <Chip
             key={day}
@@ -79,7 +80,7 @@ export function DueDateField({ value, onChange }: FieldProps<string | null>) {
             setIsPicking(true);
           }}
         />
-      </View>
+      </RadioGroup>
       <Sheet onDismiss={() => setIsPicking(false)}>
         {isPicking && (
           <SheetPage title="Due date">

@@ -8,7 +8,7 @@ import { TaskForm } from "./task-form";
 
 function NewTask() {
   const { store, actions } = useOpenBoard();
-  const [initial] = useState(() => newDraft(store.state.getState().board));
+  const [initial] = useState(() => newDraft(store.current()));
   return <TaskForm taskId={null} initial={initial} onSave={actions.createTask} />;
 }
 

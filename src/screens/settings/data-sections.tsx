@@ -22,10 +22,9 @@ export function FileSections() {
   const lastBackupAt = useBoard(({ settings }) => settings.lastBackupAt);
   const sharing = useSharing();
   const restore = useRestore();
-  const board = () => store.state.getState().board;
 
   async function createBackup(): Promise<void> {
-    await actions.changeSettings({ lastBackupAt: await transfers.shareBackup(board()) });
+    await actions.changeSettings({ lastBackupAt: await transfers.shareBackup(store.current()) });
   }
 
   return (
@@ -54,13 +53,13 @@ export function FileSections() {
             label="Export JSON"
             leading={<Icon glyph={FileBraces} />}
             opens
-            {...sharing("JSON file", () => transfers.exportJson(board()))}
+            {...sharing("JSON file", () => transfers.exportJson(store.current()))}
           />
           <Row
             label="Export CSV"
             leading={<Icon glyph={FileSpreadsheet} />}
             opens
-            {...sharing("CSV file", () => transfers.exportCsv(board()))}
+            {...sharing("CSV file", () => transfers.exportCsv(store.current()))}
           />
         </Group>
       </Section>

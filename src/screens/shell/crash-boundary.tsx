@@ -15,7 +15,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
       <ButtonPair>
         <Button
           label="Save a backup"
-          {...sharing("backup", () => transfers.shareBackup(store.state.getState().board))}
+          {...sharing("backup", () => transfers.shareBackup(store.current()))}
         />
         <Button kind="primary" label="Try again" onPress={onRetry} />
       </ButtonPair>

@@ -42,6 +42,7 @@ export function createLaneList() {
 
     scrolling,
     scrollBy,
+    scrollToTop: () => scrollBy(-Infinity),
 
     /** Scrolls just enough to show a stretch of the list. */
     show(top: number, size: number): void {

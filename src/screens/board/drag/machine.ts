@@ -160,7 +160,7 @@ export function createDragMachine(firstScene: Scene, { lanes, motion, pager, mov
       if (target.kind !== "slot") {
         if (isSameColumn && scene.view.isSorted) cancel();
         else letGo(drag, { intoGap: false });
-        if (!scene.view.isSorted) lanes[status].scrollBy(-Infinity);
+        if (!scene.view.isSorted) lanes[status].scrollToTop();
         move(task, { status, place: "top" });
         return;
       }

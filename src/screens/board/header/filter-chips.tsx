@@ -56,7 +56,7 @@ export const FilterChips = memo(function FilterChips({ isFolded }: { isFolded: b
   const isFiltered = useShowing(({ view }) => view.isFiltered);
 
   const [row, learn] = useScrollToChip();
-  const { typeIds } = useOpenBoard().store.state.getState().board.settings.boardFilter;
+  const { typeIds } = useOpenBoard().store.current().settings.boardFilter;
   const [chosenAtLaunch] = useState(types.find((type) => typeIds.includes(type.id))?.id);
 
   return (

@@ -12,7 +12,7 @@ const TASKS_PER_SLICE = 500;
 function usePreparedSearch(): void {
   const { store } = useOpenBoard();
   useEffect(() => {
-    const waiting = allTasks(store.state.getState().board.columns);
+    const waiting = allTasks(store.current().columns);
     let timer = setTimeout(function prepareSlice() {
       waiting.splice(-TASKS_PER_SLICE).forEach(searchableText);
       if (waiting.length > 0) timer = setTimeout(prepareSlice);
