@@ -76,13 +76,22 @@
         overflow: clip;
       }
 
-      /* Layers of their own, so that moving one paints no card again. */
+      /* Layers of their own, so that moving one paints no card again. Chromium would still regroup
+         every layer on each move, unless an animation is due. This one waits for ever. */
       #held-card,
       #held-card > div,
       #open-tab,
-      #lanes > div,
-      .legend-list-content-container {
+      #lanes > div {
         will-change: transform;
+        animation: stand-by 1s 1s paused;
+      }
+      @keyframes stand-by {
+        to {
+          transform: none;
+        }
+      }
+      #lanes [role="group"] > div {
+        will-change: scroll-position;
       }
 
       #lanes > div > div {

@@ -1,15 +1,25 @@
+import { StyleSheet } from "react-native";
 import { useReducedMotion, withTiming, type SharedValue } from "react-native-reanimated";
 
 export const DURATION = { lift: 120, slide: 180, settle: 200, page: 240 } as const;
 
-/** A style that eases changes to one property of an `EasingView`, unless motion is reduced. */
-export function useEasing(property: "transform" | "opacity" | "width", duration: number) {
-  const transition = {
+function transitionOf(property: "transform" | "opacity", duration: number): object {
+  return {
     transitionProperty: property,
     transitionDuration: `${duration}ms`,
     transitionTimingFunction: "ease-out",
-  } as const;
-  return useReducedMotion() ? undefined : transition;
+  };
+}
+
+const easings = StyleSheet.create({
+  slide: transitionOf("transform", DURATION.slide),
+  settle: transitionOf("transform", DURATION.settle),
+  fade: transitionOf("opacity", DURATION.lift),
+});
+
+/** A style that eases an `EasingView`'s changes, unless motion is reduced. */
+export function useEasing(kind: keyof typeof easings) {
+  return useReducedMotion() ? undefined : easings[kind];
 }
 
 /** A browser's first frame can be stamped before the start, which would jerk the motion backwards. */

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { boardOf, column, longColumn } from "@test/builders";
 import { randomBoard } from "@test/random-board";
-import { TABLET } from "./support/app";
+import { PHONE, TABLET } from "./support/app";
 import { pointOf } from "./support/pointers";
 import { watchRenders } from "./support/renders";
 import { test } from "./support/test";
@@ -69,4 +69,24 @@ test("a search keystroke renders a screenful of cards at most, and none that sta
   expect(cards).not.toContain("t1");
   expect(cards.length).toBeGreaterThan(0);
   expect(cards.length).toBeLessThan(15);
+});
+
+test("on a phone, a move draws the column in view first, and the other one follows", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(PHONE);
+  await app.open(board);
+  await app.card("X").waitFor({ state: "attached" });
+  await app.openMenu("t1");
+  await page.evaluate(() => {
+    window.places = new Set();
+    new MutationObserver(() => {
+      const card = document.querySelector("[data-testid=card-t1]");
+      window.places.add(card?.closest("[role=group]").ariaLabel ?? "neither");
+    }).observe(document.querySelector("#lanes"), { subtree: true, attributes: true });
+  });
+  await app.choose("To Do");
+  await expect.poll(() => app.sequence("todo")).toContain("t1");
+  expect(await page.evaluate(() => [...window.places].slice(-2))).toEqual(["neither", "To Do"]);
 });

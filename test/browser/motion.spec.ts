@@ -84,7 +84,9 @@ for (const [where, target] of [
     const destination = await pointOf(app.card(target), 0.6, 0.7);
     await app.lift("t1");
     await app.pointer.moveTo(destination);
-    await page.waitForFunction(() => document.getAnimations().length === 0);
+    await page.waitForFunction(() =>
+      document.getAnimations().every(({ playState }) => playState !== "running"),
+    );
     const gap = await pointOf(app.gap);
     const stop = await record(page);
     await app.drop();

@@ -7,6 +7,17 @@ import { test } from "./support/test";
 const sentencesOf = (group) =>
   group.getByRole("img").evaluateAll((bars) => bars.map((bar) => bar.ariaLabel));
 
+function barOf(page, label) {
+  return page
+    .getByLabel(label)
+    .locator("[style*=translateX]")
+    .evaluate(({ parentElement: track }) => {
+      const { left, width } = track.getBoundingClientRect();
+      const ends = [...track.children].map((part) => part.getBoundingClientRect().right);
+      return { filled: Math.max(...ends) - left, length: width };
+    });
+}
+
 test("Statistics counts every task whatever the filter, and a zero keeps its row", async ({
   app,
   page,
@@ -40,8 +51,17 @@ test("a count of 1 beside 10,000 is still drawn", async ({ app, page }) => {
     boardOf([...longColumn("backlog", 10_000), task("A", { status: "todo" })]),
     "/statistics",
   );
-  const fill = page.getByLabel("To Do: 1 task, 1%").locator("[style*=min-width]");
-  expect((await fill.boundingBox()).width).toBe(8);
+  expect((await barOf(page, "To Do: 1 task, 1%")).filled).toBe(8);
+});
+
+test("a bar fills its share of the track", async ({ app, page }) => {
+  await app.open(
+    boardOf([...longColumn("backlog", 3), task("A", { status: "todo" })]),
+    "/statistics",
+  );
+  const { filled, length } = await barOf(page, "Backlog: 3 tasks, 75%");
+  expect(filled / length).toBeCloseTo(0.75);
+  expect((await barOf(page, "Completed: 0 tasks, 0%")).filled).toBe(0);
 });
 
 test("the empty state leads to a first task, which then counts", async ({ app, page }) => {

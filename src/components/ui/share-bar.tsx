@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { DURATION, useEasing } from "@/styles/motion";
+import { useEasing } from "@/styles/motion";
 import { usePalette } from "@/styles/palette";
 import { plainStyles } from "@/styles/plain-styles";
 import type { Tone } from "@/styles/themes";
@@ -18,20 +18,19 @@ interface Props {
 export function ShareBar({ share, thickness, tone = "brand", color }: Props) {
   const styles = useStyles();
   const colors = usePalette();
-  const fill = {
-    width: `${share * 100}%`,
-    minWidth: share > 0 ? thickness : 0,
-    height: thickness,
-    backgroundColor: color ?? colors[tone],
-  } as const;
+  const paint = { height: thickness, backgroundColor: color ?? colors[tone] };
+  // A full bar slides out of its track, since easing a width would lay the screen out on each frame.
+  const slide = { transform: [{ translateX: `${(share - 1) * 100}%` }] } as const;
   return (
     <View style={styles.track}>
-      <EasingView style={[styles.fill, fill, useEasing("width", DURATION.settle)]} />
+      {share > 0 && <View style={[styles.fill, styles.dot, paint, { width: thickness }]} />}
+      <EasingView style={[styles.fill, paint, slide, useEasing("settle")]} />
     </View>
   );
 }
 
 const useStyles = plainStyles((colors) => ({
-  track: { borderRadius: RADIUS.round, backgroundColor: colors.line },
+  track: { overflow: "hidden", borderRadius: RADIUS.round, backgroundColor: colors.line },
   fill: { borderRadius: RADIUS.round },
+  dot: { position: "absolute" },
 }));

@@ -4,7 +4,7 @@ import { memo } from "react";
 import { EasingView } from "@/components/ui/easing-view";
 import { Icon } from "@/components/ui/icon";
 import { Tappable } from "@/components/ui/tappable";
-import { DURATION, useEasing } from "@/styles/motion";
+import { useEasing } from "@/styles/motion";
 import { plainStyles } from "@/styles/plain-styles";
 import { FLOATING_SHADOW } from "@/styles/themes";
 import { RADIUS, SPACE } from "@/styles/tokens";
@@ -34,7 +34,7 @@ export function AddButton() {
   return (
     <EasingView
       pointerEvents={isHidden ? "none" : "auto"}
-      style={[CORNER, { opacity: isHidden ? 0 : 1 }, useEasing("opacity", DURATION.lift)]}
+      style={[CORNER, { opacity: isHidden ? 0 : 1 }, useEasing("fade")]}
     >
       <Face />
     </EasingView>

@@ -1,6 +1,7 @@
 import { LegendList, type LegendListRenderItemProps } from "@legendapp/list/react-native";
 import { memo, use, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
+import { EasingView } from "@/components/ui/easing-view";
 import type { Column } from "@/domain/board";
 import type { Status, Task } from "@/domain/schema";
 import { SKIPPED_BY_TAB } from "@/platform/assistive";
@@ -10,7 +11,7 @@ import { useControls, usePage } from "./controls";
 import { listClearance, type StageLayout } from "./drag/geometry";
 import { USUAL_ROW_SIZE } from "./drag/lane-list";
 import { ListFoot, ListHead } from "./drag/list-ends";
-import { SlidingRow } from "./drag/sliding-row";
+import { useRowStyle } from "./drag/use-row-style";
 import { TaskCard } from "./task-card";
 import { useReachedTasks } from "./use-reached-tasks";
 
@@ -25,10 +26,15 @@ function CardRow({ task, index }: { task: Task; index: number }) {
     ({ tabStops }) => tabStops[task.status] === index,
   );
   const isTabStop = usePage((page) => isFirstInView && (!isPaged || page === task.status));
-  return (
-    <SlidingRow task={task} index={index}>
-      <TaskCard task={task} isTabStop={isTabStop} />
-    </SlidingRow>
+  const style = useRowStyle(task, index);
+  // A move gives every row below it a new index, which changes nothing that they draw.
+  return useMemo(
+    () => (
+      <EasingView style={style}>
+        <TaskCard task={task} isTabStop={isTabStop} />
+      </EasingView>
+    ),
+    [style, task, isTabStop],
   );
 }
 

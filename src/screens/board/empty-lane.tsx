@@ -4,18 +4,13 @@ import { Text } from "@/components/ui/text";
 import { STATUS_LABELS } from "@/domain/labels";
 import { STATUSES, type Status } from "@/domain/schema";
 import { SPACE } from "@/styles/tokens";
-import { useControls, useDragState } from "./controls";
+import { useControls, useDragState, usePage } from "./controls";
 import { useShowing } from "./showing";
 
 /** For a column that is empty while another is not. A phone also gets a way to the matches. */
-export function EmptyLane({
-  status,
-  isOnlyOneInView,
-}: {
-  status: Status;
-  isOnlyOneInView: boolean;
-}) {
+export function EmptyLane({ status, isPaged }: { status: Status; isPaged: boolean }) {
   const { pager } = useControls();
+  const isOnlyOneInView = usePage((page) => isPaged && page === status);
   const hasGap = useDragState(({ drag }) => drag?.gap.status === status);
   const isFiltered = useShowing(({ view }) => view.isFiltered);
   const firstFilled = useShowing(({ columns }) =>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { STATUS_ICONS } from "@/components/task-icons";
 import { Icon } from "@/components/ui/icon";
@@ -11,10 +12,10 @@ import { useViewport } from "@/hooks/use-viewport";
 import { SPACE } from "@/styles/tokens";
 import { useShowing } from "./showing";
 
-export function ColumnShare({ status }: { status: Status }) {
+export const ColumnShare = memo(function ColumnShare({ status }: { status: Status }) {
   const share = useShowing(({ columns, total }) => shareOf(columns[status].length, total));
   return <ShareBar share={share} tone={STATUS_ICONS[status].tone} thickness={4} />;
-}
+});
 
 export function LaneHeader({ status, onLayout }: { status: Status } & Pick<ViewProps, "onLayout">) {
   const { hasLargeText } = useViewport();

@@ -23,9 +23,22 @@ function DropRing({ status, isPaged }: { status: Status; isPaged: boolean }) {
   return isLit && <View testID="drop-ring" style={styles.ring} />;
 }
 
-interface Props {
+interface CardsProps {
   status: Status;
   layout: StageLayout;
+}
+
+function Cards({ status, layout }: CardsProps) {
+  const tasks = useLaneTasks(status, layout.isPaged);
+  return (
+    <>
+      {tasks && <CardList status={status} tasks={tasks} layout={layout} />}
+      {tasks?.length === 0 && <EmptyLane status={status} isPaged={layout.isPaged} />}
+    </>
+  );
+}
+
+interface Props extends CardsProps {
   onHeaderLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -35,7 +48,6 @@ export const Lane = memo(function Lane({ status, layout, onHeaderLayout }: Props
   const isInView = usePage((page) => !isPaged || page === status);
   // The keyboard's focus stays in the column that a card was lifted from.
   const isAway = useDragState(({ drag }) => !isInView && drag?.from.status !== status);
-  const tasks = useLaneTasks(status, isPaged);
 
   return (
     <View
@@ -50,8 +62,7 @@ export const Lane = memo(function Lane({ status, layout, onHeaderLayout }: Props
         aria-label={STATUS_LABELS[status]}
         style={styles.list}
       >
-        {tasks && <CardList status={status} tasks={tasks} layout={layout} />}
-        {tasks?.length === 0 && <EmptyLane status={status} isOnlyOneInView={isPaged && isInView} />}
+        <Cards status={status} layout={layout} />
       </View>
       <DropRing status={status} isPaged={isPaged} />
     </View>

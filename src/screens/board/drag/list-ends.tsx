@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { EasingView } from "@/components/ui/easing-view";
 import type { Status } from "@/domain/schema";
 import { useDragState } from "@/screens/board/controls";
-import { DURATION, useEasing } from "@/styles/motion";
+import { useEasing } from "@/styles/motion";
 import { plainStyles } from "@/styles/plain-styles";
 import { RADIUS } from "@/styles/tokens";
 import { LIST_LEAD, ROW_GAP } from "./geometry";
@@ -13,7 +13,7 @@ export function ListHead({ status }: { status: Status }) {
   const drag = useDragState((state) =>
     state.drag?.gap.status === status && state.drag.phase !== "fading" ? state.drag : null,
   );
-  const easing = useEasing("transform", DURATION.slide);
+  const easing = useEasing("slide");
   return (
     <View collapsable={false} style={styles.head}>
       {drag && (

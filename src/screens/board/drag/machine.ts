@@ -145,8 +145,9 @@ export function createDragMachine(firstScene: Scene, { lanes, motion, pager, mov
         ? { kind: "column", status: from.status }
         : { kind: "slot", ...from };
       motion.lift({ followsPointer: pointer !== undefined });
+      const { isPaged } = layout;
       store.setState({
-        drag: { phase: "held", task, columns, from, size, origin, grip, target, gap },
+        drag: { phase: "held", task, columns, from, size, origin, grip, isPaged, target, gap },
       });
     },
 

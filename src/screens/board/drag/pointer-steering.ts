@@ -132,10 +132,11 @@ export function createPointerSteering(machine: DragMachine, openMenu: (task: Tas
       press.pointer = pointer;
       press.hasMoved ||=
         Math.hypot(pointer.x - press.start.x, pointer.y - press.start.y) > STILL_DISTANCE;
-      aim();
     },
 
     release(wasCancelled: boolean): void {
+      // The pointer may have moved on since the last frame.
+      aim();
       const drag = press && machine.held();
       const hasMoved = press?.hasMoved;
       press = null;

@@ -22,6 +22,8 @@ export interface Drag {
   origin: Point;
   /** The point of the card that is held. */
   grip: Point;
+  /** On a phone, the column that the gap leaves goes out of view, so its rows need not close up. */
+  isPaged: boolean;
   target: Target;
   gap: Spot & { top: number };
 }
@@ -38,6 +40,7 @@ export interface DragState {
 export function shiftOf(drag: Drag | null, id: string, { status, index }: Spot): number {
   // After the drop, each row that slid has a new index and rests there.
   if (!drag || id === drag.task.id || drag.columns[status][index]?.id !== id) return 0;
+  if (drag.isPaged && status !== drag.gap.status) return 0;
   const closesUp = Number(status === drag.from.status && index > drag.from.index);
   const makesWay = Number(status === drag.gap.status && index - closesUp >= drag.gap.index);
   return (makesWay - closesUp) * drag.size;
