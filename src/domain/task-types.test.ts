@@ -58,6 +58,12 @@ test("a deleted type hands its tasks on untouched and leaves the filter", () => 
   expect(after.settings.boardFilter.typeIds).toEqual(["study"]);
 });
 
+test("deleting a type leaves a filter that does not name it as it is", () => {
+  const boardFilter = { typeIds: ["study"], priorities: ["high"] };
+  const after = deleteType(changeSettings(board, { boardFilter }), "work", "other");
+  expect(after.settings.boardFilter).toBe(boardFilter);
+});
+
 test("the last type stays", () => {
   const single = boardOf([], { types: [board.types[0]] });
   expect(deleteType(single, "personal", "personal")).toBe(single);

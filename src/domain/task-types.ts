@@ -66,7 +66,11 @@ export function withTidyFilter(settings: Settings, types: Board["types"]): Setti
     typeIds: [...new Set(typeIds)].filter((id) => types.some((type) => type.id === id)),
     priorities: [...new Set(priorities)],
   };
-  return { ...settings, boardFilter };
+  // Any new filter, even an equal one, draws the board afresh from its top.
+  const isTidy =
+    boardFilter.typeIds.length === typeIds.length &&
+    boardFilter.priorities.length === priorities.length;
+  return isTidy ? settings : { ...settings, boardFilter };
 }
 
 /** Reassigned tasks keep their `updatedAt`, so they never beat a real edit in a merge. */

@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 import { InvalidData } from "@/domain/backup/refusal";
 import { partKeySchema } from "./parts";
-import type { Storage } from "./storage";
+import { inAnyOrder, type Storage } from "./storage";
 
 export const BOARD_KEYS = ["tasks", "types", "settings"] as const;
 export const JOURNAL_KEY = "pending";
@@ -45,6 +45,6 @@ export async function writeValues(storage: Storage, values: Values): Promise<voi
 /** Safe to repeat from any point, since the journal goes last. */
 export async function finishJournal(storage: Storage, journal: Journal): Promise<void> {
   await writeValues(storage, journal.values);
-  for (const key of journal.discard) await storage.removeItem(key);
+  await inAnyOrder(journal.discard.map((key) => storage.removeItem(key)));
   await storage.removeItem(JOURNAL_KEY);
 }

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import { allTasks, type Columns } from "@/domain/board";
 import { bytesOf, fitsIn, jsonBytes } from "@/domain/limits";
 import type { Task } from "@/domain/schema";
-import type { Storage } from "./storage";
+import { inAnyOrder, type Storage } from "./storage";
 
 // Android writes a value of over 2 MB without complaint and can never read it again, so a large
 // `tasks` value becomes a list of parts. They are small so that a move rewrites little.
@@ -73,9 +73,7 @@ export function splitIntoParts(columns: Columns, stored: readonly Part[]): Part[
   return [...unchanged, ...rewritten];
 }
 
-/** Nothing names these keys yet, so their order is free. After a failure none is still in flight. */
-export async function writeParts(storage: Storage, parts: readonly Part[]): Promise<void> {
-  const writes = parts.map((part) => storage.setItem(part.key, JSON.stringify(part.tasks)));
-  await Promise.allSettled(writes);
-  await Promise.all(writes);
+/** Nothing names these keys yet, so their order is free. */
+export function writeParts(storage: Storage, parts: readonly Part[]): Promise<void> {
+  return inAnyOrder(parts.map((part) => storage.setItem(part.key, JSON.stringify(part.tasks))));
 }

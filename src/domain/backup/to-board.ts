@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import * as z from "zod/mini";
 import { resolveType, toColumns, toTypeList, type Board } from "@/domain/board";
 import { MAX_TASKS } from "@/domain/limits";
 import {
@@ -32,7 +32,12 @@ interface ListKind<Value> extends RecordKind<Value> {
   limit: number;
 }
 
-const TASKS = { name: "Task", limit: MAX_TASKS, schema: taskSchema, clean: cleanTask } as const;
+const TASKS = {
+  name: "Task",
+  limit: MAX_TASKS,
+  schema: z.compile(taskSchema),
+  clean: cleanTask,
+} as const;
 const TYPES = { name: "Type", limit: MAX_TYPES, schema: taskTypeSchema, clean: cleanType } as const;
 const SETTINGS = { schema: settingsSchema, clean: cleanSettings };
 
