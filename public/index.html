@@ -39,6 +39,10 @@
         flex-shrink: 0;
         overflow: visible;
       }
+      button,
+      [data-hover-shades] {
+        user-select: none;
+      }
       textarea {
         field-sizing: content;
       }
@@ -69,6 +73,11 @@
       /* The list clips each row to its own box, and cards must slide out of theirs during a drag. */
       .legend-list-content-container > div > div {
         contain: layout style !important;
+      }
+
+      /* A card takes its presses whole, so Chromium need not map a touch area for each of its parts. */
+      #lanes button > * {
+        pointer-events: none;
       }
 
       /* Unlike hidden overflow, this cannot be scrolled sideways by a focused card. */

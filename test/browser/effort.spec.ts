@@ -90,3 +90,18 @@ test("on a phone, a move draws the column in view first, and the other one follo
   await expect.poll(() => app.sequence("todo")).toContain("t1");
   expect(await page.evaluate(() => [...window.places].slice(-2))).toEqual(["neither", "To Do"]);
 });
+
+test("a click leaves no caret to be placed on each frame, and text can still be selected", async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.addTask("Milk");
+  await app.cardTitled("Milk").click();
+  const title = page.getByRole("heading", { name: "Milk" });
+  const position = { x: 10, y: 10 };
+  await title.click({ position });
+  expect(await page.evaluate(() => getSelection().type)).toBe("None");
+  await title.dblclick({ position });
+  expect(await page.evaluate(() => String(getSelection()))).toBe("Milk");
+});
