@@ -121,5 +121,10 @@
     <noscript>Fourlane needs JavaScript.</noscript>
     <div id="root"></div>
     <div id="announcements" role="status" aria-live="polite"></div>
+    <script>
+      // The router and the cards both need locale data. Load it while the app is on its way.
+      "a".localeCompare("b");
+      new Date().toLocaleDateString();
+    </script>
   </body>
 </html>
