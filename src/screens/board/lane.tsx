@@ -46,8 +46,8 @@ export const Lane = memo(function Lane({ status, layout, onHeaderLayout }: Props
   const { isPaged, laneWidth } = layout;
   const styles = useStyles();
   const isInView = usePage((page) => !isPaged || page === status);
-  // The keyboard's focus stays in the column that a card was lifted from.
-  const isAway = useDragState(({ drag }) => !isInView && drag?.from.status !== status);
+  // Until the drop, the keyboard's focus stays in the column that a card was lifted from.
+  const isAway = useDragState((state) => !isInView && heldDrag(state)?.from.status !== status);
 
   return (
     <View
