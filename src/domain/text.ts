@@ -8,8 +8,8 @@ export function fitsLength(text: string, limit: number): boolean {
 }
 
 export function formatCount(count: number): string {
-  // Starting `Intl` for this would hold up the launch.
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ",");
+  // `Intl` takes a while to start, which a small board's launch is spared.
+  return count < 1000 ? String(count) : count.toLocaleString("en-US");
 }
 
 /** "1 task", "1,200 tasks". */

@@ -4,7 +4,7 @@ import type { Task } from "@/domain/schema";
 import { announce } from "@/platform/assistive";
 import type { OpenBoard } from "@/stores/launcher";
 import { showNotice } from "@/stores/toasts";
-import { showingOn, sortOf } from "./showing";
+import { showingOn, sortOf, spotOf } from "./showing";
 
 export type CardCommands = ReturnType<typeof createCardCommands>;
 
@@ -26,11 +26,9 @@ export function createCardCommands({ store, actions }: OpenBoard) {
     if (isReorder && sortOf(before) !== "manual") return explainSort();
 
     void actions.moveTask(task.id, destination);
-    if (store.current() === before) return;
-    const column = showing()[destination.status];
-    const index = column.findIndex(({ id }) => id === task.id);
-    if (index !== -1)
-      announce(`Moved to ${positionLabel(destination.status, index, column.length)}`);
+    const spot = store.current() !== before && spotOf(showing(), task.id);
+    if (spot)
+      announce(`Moved to ${positionLabel(spot.status, spot.index, showing()[spot.status].length)}`);
   }
 
   /** Moves a card past the showing card above it (-1) or below it (1). */
